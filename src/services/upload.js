@@ -10,22 +10,22 @@ function throwIfAborted(signal) {
   }
 }
 
-function getContentType(headers) {
-  return new Headers(headers).get('Content-Type') ?? 'application/octet-stream';
-}
-
-function startUpload({ url, path, headers = {}, onProgress }) {
+function startUpload({ url, path, headers, onProgress }) {
+  const requestHeaders = {
+    'Content-Type': 'application/octet-stream',
+    ...headers,
+  };
   const job = uploadFiles({
     toUrl: url,
     method: 'PUT',
     binaryStreamOnly: true,
     // Android takes the type from headers; iOS takes it from filetype.
-    headers: { 'Content-Type': getContentType(headers), ...headers },
+    headers: requestHeaders,
     files: [
       {
         filepath: path,
         filename: path.split('/').at(-1),
-        filetype: getContentType(headers),
+        filetype: requestHeaders['Content-Type'],
       },
     ],
     progress({ jobId, totalBytesSent, totalBytesExpectedToSend }) {
