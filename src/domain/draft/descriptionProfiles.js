@@ -1,0 +1,110 @@
+// A profile is what a description remembers: `{ testType, rows }`. A row's
+// `limit` is null unless it is a named alternative to the default.
+import { findLimitName, getDefaultLimit } from '../limits';
+import { TEST_TYPES } from '../measurementKinds';
+import { createMatchKey } from '../text';
+import {
+  completeRows,
+  createMeasurement,
+  hasElectricalResults,
+} from './draftMeasurements';
+
+const EARTH = { kind: 'earthBond' };
+const INSULATION = { kind: 'insulation' };
+const POLARITY = { kind: 'polarity' };
+
+const createFullProfile = testType => ({
+  testType,
+  rows: TEST_TYPES[testType].kinds.map(kind => ({ kind })),
+});
+
+const PORTABLE_CLASS_I = { testType: 'ClassI', rows: [EARTH, INSULATION] };
+const STATIONARY_CLASS_I = {
+  testType: 'ClassI',
+  rows: [
+    EARTH,
+    INSULATION,
+    { kind: 'substituteLeakage', limit: 3.5, isPerformed: false },
+  ],
+};
+const CLASS_II = { testType: 'ClassII', rows: [INSULATION] };
+
+const DEFAULT_PROFILES = new Map(
+  Object.entries({
+    kettle: PORTABLE_CLASS_I,
+    toaster: PORTABLE_CLASS_I,
+    'fan heater': PORTABLE_CLASS_I,
+    monitor: STATIONARY_CLASS_I,
+    'desktop pc': STATIONARY_CLASS_I,
+    microwave: STATIONARY_CLASS_I,
+    fridge: STATIONARY_CLASS_I,
+    printer: STATIONARY_CLASS_I,
+    'laptop charger': CLASS_II,
+    'phone charger': CLASS_II,
+    'desk lamp': CLASS_II,
+    'desk fan': CLASS_II,
+    television: CLASS_II,
+    'vacuum cleaner': CLASS_II,
+    'power drill': CLASS_II,
+    'iec lead': createFullProfile('Lead'),
+    'extension lead': createFullProfile('Lead'),
+    'surge-protected lead': {
+      testType: 'Lead',
+      rows: [EARTH, { ...INSULATION, testVoltage: 250 }, POLARITY],
+    },
+    'plug-in rcd': createFullProfile('PRCD'),
+  }),
+);
+
+export function getDefaultProfile(description) {
+  return DEFAULT_PROFILES.get(createMatchKey(description)) ?? PORTABLE_CLASS_I;
+}
+
+/** Extracts the profile of a finished draft. A calculated limit is left out. */
+export function extractProfile(testDraft) {
+  return {
+    testType: testDraft.testType,
+    rows: testDraft.measurements.map(row => ({
+      kind: row.kind,
+      limit:
+        findLimitName(row) && row.limit !== getDefaultLimit(row.kind, testDraft)
+          ? row.limit
+          : null,
+      testVoltage: row.testVoltage,
+      isPerformed: row.result !== null,
+    })),
+  };
+}
+
+/** The 5th edition replaced every named leakage limit with one figure. */
+function isSupersededLimit({ kind }, { limitsEdition }) {
+  return (
+    limitsEdition === 5 && ['substituteLeakage', 'touchCurrent'].includes(kind)
+  );
+}
+
+/** The profile applies only to a new appliance that has no readings yet. */
+export function applyDescription(testDraft, description, { testType, rows }) {
+  if (testDraft.applianceUuid || hasElectricalResults(testDraft)) {
+    return { ...testDraft, description };
+  }
+  const describedDraft = {
+    ...testDraft,
+    description,
+    testType,
+    cable: null,
+    setupId: null,
+  };
+  return {
+    ...describedDraft,
+    measurements: completeRows(testType, rows, kind => ({
+      kind,
+      isPerformed: false,
+    })).map(row =>
+      createMeasurement(
+        describedDraft,
+        isSupersededLimit(row, testDraft) ? { ...row, limit: null } : row,
+      ),
+    ),
+  };
+}

@@ -1,0 +1,66 @@
+import { MEASUREMENT_KINDS } from './measurementKinds';
+import { evaluateMeasurement, parseReading } from './measurements';
+
+const WORSENING_FACTOR = 2;
+// A change far from the limit is probe contact or humidity, not a trend.
+const NEAR_MAXIMUM_FRACTION = 0.5;
+const NEAR_MINIMUM_MULTIPLE = 10;
+
+/** Returns the last result of the row at `rowIndex` in `history`, or null. */
+export function findPreviousResult(history, measurements, rowIndex) {
+  const { kind } = measurements[rowIndex];
+  const selectKind = rows => rows.filter(row => row.kind === kind);
+  const occurrenceIndex = selectKind(measurements.slice(0, rowIndex)).length;
+  return (
+    history
+      .map(test => selectKind(test.measurements)[occurrenceIndex]?.result)
+      .findLast(Boolean) ?? null
+  );
+}
+
+/** Whether a passing reading is certainly twice as bad as before, and near its limit. */
+export function isMuchWorse(measurement, previousResult) {
+  const current = parseReading(measurement.result);
+  const previous = parseReading(previousResult);
+  if (!current || !previous || evaluateMeasurement(measurement) !== 'pass') {
+    return false;
+  }
+  if (MEASUREMENT_KINDS[measurement.kind].bound === 'maximum') {
+    return (
+      current.comparator === '' &&
+      previous.comparator !== '>' &&
+      current.value >= previous.value * WORSENING_FACTOR &&
+      current.value >= measurement.limit * NEAR_MAXIMUM_FRACTION
+    );
+  }
+  return (
+    current.comparator === '' &&
+    previous.comparator !== '<' &&
+    current.value * WORSENING_FACTOR <= previous.value &&
+    current.value <= measurement.limit * NEAR_MINIMUM_MULTIPLE
+  );
+}
+
+/**
+ * Lists `{ kind, points }` for each kind with numeric results in `history`. A
+ * point is one test's worst reading of that kind.
+ */
+export function listReadingSeries(history) {
+  return Object.entries(MEASUREMENT_KINDS)
+    .map(([kind, { bound }]) => ({
+      kind,
+      points: history.flatMap(({ id, testedAt, measurements }) => {
+        const points = measurements
+          .filter(row => row.kind === kind && parseReading(row.result))
+          .map(row => ({
+            ...row,
+            id,
+            testedAt,
+            value: parseReading(row.result).value,
+          }))
+          .sort((left, right) => left.value - right.value);
+        return bound === 'maximum' ? points.slice(-1) : points.slice(0, 1);
+      }),
+    }))
+    .filter(({ points }) => points.length > 0);
+}
