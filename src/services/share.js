@@ -18,8 +18,8 @@ export const share = {
    * Opens the share sheet with files, a message or both. Each file is
    * `{ path, mimeType }` and lies under the cache directory. Leave it there:
    * the receiving app may read it after this resolves.
-   * @returns {Promise<boolean>} False when dismissed. On Android a receiving
-   *   app that returns no result can also give false.
+   * @returns {Promise<boolean>} False when dismissed. On Android true means
+   *   only that an app was chosen.
    */
   async shareContent({ files = [], subject, message }) {
     const { success } = await Share.open({
