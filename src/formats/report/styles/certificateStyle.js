@@ -1,0 +1,138 @@
+import { html } from '../html';
+
+export const CERTIFICATE_STYLE = html`
+  <style>
+    .certificate h3 {
+      margin: 2px 0;
+      font-size: 15px;
+    }
+    .certificate .columns,
+    .certificate table,
+    .results {
+      margin-top: 24px;
+    }
+    .letterhead {
+      display: flex;
+      align-items: center;
+      margin-bottom: 18px;
+    }
+    .letterhead img {
+      max-width: 160px;
+      max-height: 52px;
+      margin-right: 12px;
+    }
+    .letterhead h3 {
+      flex: 1;
+    }
+    .contact {
+      max-width: 45%;
+      margin-left: 16px;
+      font-size: 10px;
+      text-align: right;
+    }
+
+    .banner {
+      position: relative;
+      overflow: hidden;
+      padding: 32px 26px 30px;
+      border-radius: 16px 16px 0 0;
+      background: var(--primary);
+      color: var(--paper);
+    }
+    .banner .label {
+      color: inherit;
+      font-size: 11px;
+    }
+    h1 {
+      margin-top: 8px;
+      font-size: 34px;
+      line-height: 1.12;
+    }
+    .emblem {
+      position: absolute;
+      top: 0;
+      right: 0;
+      width: 240px;
+      height: 100%;
+    }
+    .emblem circle {
+      stroke: currentColor;
+    }
+    .emblem rect {
+      fill: currentColor;
+    }
+    .facts {
+      display: flex;
+      justify-content: space-between;
+      padding: 14px 26px;
+      border-radius: 0 0 16px 16px;
+      background: var(--accent-tint);
+      font-size: 13px;
+    }
+
+    .results {
+      break-inside: avoid;
+    }
+    .bar,
+    .tiles {
+      display: flex;
+      margin: 8px 0 10px;
+    }
+    .bar > * {
+      min-width: 8px;
+      height: 8px;
+      border-radius: 4px;
+      background: var(--status);
+    }
+    .bar > * + * {
+      margin-left: 3px;
+    }
+    .tile {
+      flex: 1;
+      padding: 12px 14px;
+      border-radius: 12px;
+      background: var(--tint);
+      color: var(--status);
+    }
+    .tile + .tile {
+      margin-left: 10px;
+    }
+    .tile-count {
+      font-size: 30px;
+      line-height: 1.2;
+    }
+    .notice {
+      display: flex;
+      align-items: center;
+      margin-top: 6px;
+      color: var(--status);
+    }
+    .notice > p {
+      margin-left: 7px;
+    }
+    .notice-icon {
+      width: 18px;
+      border-radius: 9px;
+      background: var(--status);
+      color: var(--paper);
+      line-height: 18px;
+      text-align: center;
+    }
+
+    .signature-line {
+      display: flex;
+      align-items: flex-end;
+      min-height: 68px;
+      margin-bottom: 5px;
+      padding-bottom: 3px;
+      border-bottom: 1px solid var(--text);
+    }
+    .signature-line img {
+      max-width: 100%;
+      max-height: 64px;
+    }
+    .statement {
+      margin-top: 18px;
+    }
+  </style>
+`;
