@@ -1,19 +1,21 @@
 // Replacing the live file takes three moves. The second is the commit point,
 // and settleReplacement undoes or completes whatever was interrupted.
 //
-//   live → outgoing,  staged → live,  outgoing → previous
+//   live → outgoing/NAME,  staged → live,  outgoing/NAME → NAME
+import { discardPath } from './dataFiles';
 
 export const LIVE_FILE_NAME = 'plugmark.db';
 export const STAGED_FILE_NAME = 'plugmark-staged.db';
 export const PREVIOUS_FILE_NAME = 'plugmark-previous.db';
-const OUTGOING_FILE_NAME = 'plugmark-outgoing.db';
+const OUTGOING_DIRECTORY_NAME = 'plugmark-outgoing';
 const SIDECAR_SUFFIXES = ['-journal', '-wal', '-shm'];
 
 export function getDatabasePath({ sqlite }, fileName) {
   return `${sqlite.directory}/${fileName}`;
 }
 
-async function deleteSidecarFiles(services, fileName) {
+/** SQLite would apply a stale journal to the next file called `fileName`. */
+export async function deleteSidecarFiles(services, fileName) {
   for (const suffix of SIDECAR_SUFFIXES) {
     await services.fileSystem.deletePath(
       getDatabasePath(services, fileName) + suffix,
@@ -24,13 +26,17 @@ async function deleteSidecarFiles(services, fileName) {
 /** Must run before the live file is opened, which would create an empty one. */
 export async function settleReplacement(services) {
   const { fileSystem } = services;
-  const outgoingPath = getDatabasePath(services, OUTGOING_FILE_NAME);
-  if (await fileSystem.exists(outgoingPath)) {
+  const directory = getDatabasePath(services, OUTGOING_DIRECTORY_NAME);
+  if (!(await fileSystem.exists(directory))) {
+    return;
+  }
+  const [outgoingFile] = await fileSystem.listDirectory(directory);
+  if (outgoingFile) {
     const livePath = getDatabasePath(services, LIVE_FILE_NAME);
     const isCommitted = await fileSystem.exists(livePath);
     await fileSystem.moveFile(
-      outgoingPath,
-      isCommitted ? getDatabasePath(services, PREVIOUS_FILE_NAME) : livePath,
+      `${directory}/${outgoingFile.name}`,
+      isCommitted ? getDatabasePath(services, outgoingFile.name) : livePath,
     );
   }
 }
@@ -39,11 +45,18 @@ export async function settleReplacement(services) {
 export function copyLiveDatabase({ services, database }, destinationPath) {
   const temporaryPath = getDatabasePath(services, 'plugmark-copy.tmp');
   return database.runWhileClosed(async () => {
-    await services.fileSystem.copyFile(
-      getDatabasePath(services, LIVE_FILE_NAME),
-      temporaryPath,
-    );
-    await services.fileSystem.moveFile(temporaryPath, destinationPath);
+    await settleReplacement(services);
+    try {
+      await services.fileSystem.copyFile(
+        getDatabasePath(services, LIVE_FILE_NAME),
+        temporaryPath,
+      );
+      await services.fileSystem.moveFile(temporaryPath, destinationPath);
+    } catch (error) {
+      // A partial copy on a full disk would leave no space for the next save.
+      await discardPath(services, temporaryPath);
+      throw error;
+    }
   });
 }
 
@@ -55,18 +68,23 @@ export async function stageDatabaseFile(services, sourcePath) {
   );
 }
 
-/** Makes the staged file live. The next open keeps the old one as previous. */
-export function activateStagedDatabase({ services, database }) {
+/**
+ * Makes the staged file live. The next open keeps the old one as
+ * `retainedFileName`, a name that it gets only if the replacement committed.
+ */
+export function activateStagedDatabase(
+  { services, database },
+  retainedFileName = PREVIOUS_FILE_NAME,
+) {
   const { fileSystem } = services;
   const livePath = getDatabasePath(services, LIVE_FILE_NAME);
+  const directory = getDatabasePath(services, OUTGOING_DIRECTORY_NAME);
   return database.runWhileClosed(async () => {
     await settleReplacement(services);
     await deleteSidecarFiles(services, LIVE_FILE_NAME);
     if (await fileSystem.exists(livePath)) {
-      await fileSystem.moveFile(
-        livePath,
-        getDatabasePath(services, OUTGOING_FILE_NAME),
-      );
+      await fileSystem.makeDirectory(directory);
+      await fileSystem.moveFile(livePath, `${directory}/${retainedFileName}`);
     }
     await fileSystem.moveFile(
       getDatabasePath(services, STAGED_FILE_NAME),
