@@ -1,6 +1,6 @@
 // The columns of a register. `header` is what an export writes, `label` is what
-// the column picker shows, and `pattern` matches other spellings of the header
-// once parseHeader has reduced it to lower-case letters and digits.
+// the column picker shows, and `patterns` match other spellings of the header,
+// most certain first, once parseHeader has reduced it to letters and digits.
 import { MEASUREMENT_KINDS } from '../../domain/measurementKinds';
 import { VISUAL_QUESTIONS } from '../../domain/visualQuestions';
 
@@ -14,9 +14,8 @@ const PERIOD = '(period|interval|frequency|freq)';
 const VERDICT = '(result|status|outcome|passfail|pf)';
 
 function defineField(key, header, label, spellings = []) {
-  const pattern =
-    spellings.length > 0 ? new RegExp(`^(${spellings.join('|')})$`) : null;
-  return { key, header, label, pattern };
+  const patterns = spellings.map(spelling => new RegExp(`^(${spelling})$`));
+  return { key, header, label, patterns };
 }
 
 function defineMeasurementFields(kind, name, unit, spellings) {
@@ -40,21 +39,26 @@ function defineMeasurementFields(kind, name, unit, spellings) {
 /** In the order of an export's columns. */
 export const FIELDS = [
   defineField('customerName', 'Client Name', 'Customer', [
-    '(client|customer|company)(name)?',
+    '(client|customer)(name)?',
+    'company(name)?',
   ]),
   defineField('siteName', 'Site Name', 'Site', [
-    '(site|premises|building)(name)?',
+    'site',
+    '(premises|building)(name)?',
   ]),
   defineField('locationName', 'Location Name', 'Location', [
-    `${ASSET}?(location|locn?|room|area)(name)?`,
+    `${ASSET}?(location|locn?)(name)?`,
+    '(room|area)(name)?',
   ]),
   defineField('applianceId', 'Asset Id', 'Appliance ID', [
-    `(${ASSET}|pat|label|tag|barcode)${NUMBER}`,
-    'id|idno|idnumber|barcode|tag',
+    `(asset|appliance)${NUMBER}`,
+    `(${ASSET}|pat|label|tag|barcode)${NUMBER}|barcode|tag`,
+    'id|idno|idnumber',
   ]),
   defineField('description', 'Asset Description', 'Description', [
     `${ASSET}?(description|desc)`,
-    `${ASSET}(name|type)?`,
+    `${ASSET}(name|type)`,
+    ASSET,
   ]),
   defineField('testDate', 'Test Date', 'Test date', [
     '(last)?(full)?(test|tested|inspection)date',
@@ -107,7 +111,6 @@ export const FIELDS = [
   ]),
   defineField('retestMonths', 'Retest (Months)', 'Retest period', [
     `(electrical|full|combined)?(retest${PERIOD}?|test${PERIOD})`,
-    'interval|frequency',
   ]),
   defineField(
     'visualRetestMonths',
@@ -145,6 +148,7 @@ export const FIELDS = [
   ]),
   defineField('engineerName', 'Person', 'Tested by', [
     '(test)?(engineer|operator|operative|technician|inspector|user|tester)(name)?',
+    '(tested|inspected)by',
   ]),
   defineField('instrumentName', 'Instrument', 'Instrument', [
     `${INSTRUMENT}(name|model|used)?`,
@@ -176,5 +180,3 @@ export const FIELDS = [
     `(old|previous)${ASSET}?${NUMBER}`,
   ]),
 ];
-
-export const FIELDS_BY_KEY = new Map(FIELDS.map(field => [field.key, field]));
