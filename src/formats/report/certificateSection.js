@@ -44,7 +44,7 @@ const INSTRUMENT_COLUMNS = [
 
 // The three pins of a BS 1363 plug, inside concentric rings.
 const BANNER_EMBLEM = html`
-  <svg class="emblem" viewBox="-160 -81 240 162">
+  <svg class="emblem" viewBox="-150 -150 300 300">
     <circle r="146" opacity="0.1" />
     <circle r="118" opacity="0.15" />
     <circle r="92" opacity="0.22" />
@@ -114,7 +114,7 @@ function renderParty(label, { name, address }) {
   `;
 }
 
-function renderEngineers({ engineers, totals, business }) {
+function renderEngineers({ engineers, totals }) {
   const names = engineers.map(({ engineerName, testCount }) =>
     testCount === totals.testCount
       ? engineerName
@@ -124,11 +124,7 @@ function renderEngineers({ engineers, totals, business }) {
     <div>
       <p class="label">Tested by</p>
       <div class="signature-line"><h3>${names.join(', ')}</h3></div>
-      <p class="secondary">
-        ${names.length > 0
-          ? joinParts('Engineer', business.name)
-          : NOT_RECORDED}
-      </p>
+      <p class="secondary">${names.length > 0 ? 'Engineer' : NOT_RECORDED}</p>
     </div>
   `;
 }
@@ -165,13 +161,12 @@ export function renderCertificateSection({ report, content, images }) {
       ${renderResults(content)}
       ${instruments.length > 0 &&
       renderTable({ columns: INSTRUMENT_COLUMNS, items: instruments })}
-      <div class="columns">
+      <div class="columns sign-off">
         ${renderEngineers(content)} ${renderSignature(signature, images)}
       </div>
       <p class="statement caption">
-        This certificate covers only the appliances in the attached register. It
-        records their condition on the date of each test, and counts each
-        appliance once, by its latest test.
+        This certificate covers only the appliances in the attached register, in
+        their condition when last tested.
         ${report.revision > 1 && 'It replaces all earlier revisions.'}
       </p>
     </section>

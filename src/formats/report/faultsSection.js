@@ -18,11 +18,14 @@ const PHOTO_BOUNDS_PIXELS = { width: 250, height: 188 };
 // The outline keeps an arrow of any colour visible in greyscale.
 const ARROW_OUTLINE_PIXELS = 2;
 
-// Only the badge may say "Pass": a passed test can leave a failure unresolved.
 const EVENT_LABELS = {
   fail: 'Failed',
-  pass: 'Tested',
+  pass: 'Passed',
   visualOnly: 'Inspected',
+};
+const PASS_DESCRIPTIONS = {
+  pass: 'Visual inspection and electrical test',
+  visualOnly: 'Visual inspection only',
 };
 
 function renderArrow(arrow, size) {
@@ -61,14 +64,23 @@ function renderPhotos(photos, images) {
 
 const renderReason = reason => html`<p class="strong">${reason}</p>`;
 
-function renderTest(test, images) {
+/** The card of an appliance that is still failed never says "Passed". */
+function getEventLabel(test, applianceStatus) {
+  const testStatus = getDisplayStatus(test);
+  return testStatus === 'pass' && applianceStatus === 'fail'
+    ? 'Tested'
+    : EVENT_LABELS[testStatus];
+}
+
+function renderTest(test, applianceStatus, images) {
   return html`
     <div class="event">
       <div class="event-date">
-        <p class="strong">${EVENT_LABELS[getDisplayStatus(test)]}</p>
+        <p class="strong">${getEventLabel(test, applianceStatus)}</p>
         <p class="caption">${formatDate(test.testDate)}</p>
       </div>
       <div class="event-details">
+        <p>${PASS_DESCRIPTIONS[getDisplayStatus(test)]}</p>
         ${test.failureReasons.map(renderReason)} ${renderRemarks(test)}
         ${renderPhotos(test.photos, images)}
       </div>
@@ -98,7 +110,7 @@ function renderFault(appliance, images) {
         </div>
         ${renderStatusBadge(status)}
       </header>
-      ${tests.map(test => renderTest(test, images))}
+      ${tests.map(test => renderTest(test, status, images))}
       ${earlierFailureReason && renderEarlierFailure(earlierFailureReason)}
     </article>
   `;

@@ -35,22 +35,27 @@ function renderReading({ text, status, caption }) {
   `;
 }
 
+/** Omits the name of a kind that its own column and its unit identify. */
+function formatCaption(measurement) {
+  const { kind, limit, result, testVoltage } = measurement;
+  const { shortLabel, bound } = MEASUREMENT_KINDS[kind];
+  if (result === null || bound === null) {
+    return shortLabel;
+  }
+  return [
+    !KINDS_WITH_COLUMNS.includes(kind) && shortLabel,
+    limit === null ? 'limit unknown' : formatLimit(measurement),
+    testVoltage && `at\u00A0${testVoltage}\u00A0V`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 function renderMeasurement(measurement) {
-  const { kind, limit, testVoltage } = measurement;
-  const status = evaluateMeasurement(measurement);
-  const isTested = status !== 'notTested';
-  const captionParts = [
-    MEASUREMENT_KINDS[kind].shortLabel,
-    isTested && limit !== null && formatLimit(measurement),
-    status === 'noLimit' && '(limit unknown)',
-    isTested && testVoltage && `at ${testVoltage} V`,
-  ].filter(Boolean);
   return renderReading({
     text: formatResult(measurement),
-    status,
-    caption: captionParts.map(
-      part => html`<span class="no-wrap">${part}</span> `,
-    ),
+    status: evaluateMeasurement(measurement),
+    caption: formatCaption(measurement),
   });
 }
 
@@ -92,7 +97,7 @@ function renderDueDates({ status, visualDueDate, electricalDueDate }) {
     ? html`<p class="reading-fail">Do not use</p>`
     : [
         renderDueDate('Visual', visualDueDate),
-        renderDueDate('Test', electricalDueDate),
+        renderDueDate('Electrical', electricalDueDate),
       ];
 }
 
@@ -104,17 +109,17 @@ function renderResult({ status, tests }) {
 }
 
 const COLUMNS = [
-  { title: 'Appliance', width: 24, renderCell: renderAppliance },
+  { title: 'Appliance', width: 22.5, renderCell: renderAppliance },
   { title: 'Visual', width: 6, renderCell: renderVisualStatus },
   {
     title: 'Earth bond',
-    width: 11,
+    width: 10,
     renderCell: appliance =>
       renderMeasurements(appliance, kind => kind === 'earthBond'),
   },
   {
     title: 'Insulation',
-    width: 13,
+    width: 12.5,
     renderCell: appliance =>
       renderMeasurements(appliance, kind => kind === 'insulation'),
   },
@@ -124,7 +129,7 @@ const COLUMNS = [
     renderCell: appliance =>
       renderMeasurements(appliance, kind => !KINDS_WITH_COLUMNS.includes(kind)),
   },
-  { title: 'Next due', width: 14, renderCell: renderDueDates },
+  { title: 'Next due', width: 17, renderCell: renderDueDates },
   { title: 'Result', width: 15, renderCell: renderResult },
 ];
 
@@ -161,7 +166,7 @@ function renderLocation(appliances) {
 export function renderRegisterSection({ content, reference }) {
   const header = renderSectionHeader({
     title: 'Appliance register',
-    introduction: `The latest test of each appliance at ${content.site.name}, with the limit under each reading.`,
+    introduction: `The appliances checked at ${content.site.name}, by location. Each reading has its limit below it.`,
     reference,
   });
   return html`

@@ -12,6 +12,7 @@ import {
 } from '../../domain/job/reportContent';
 import { throwIfAborted } from '../../domain/UserFacingError';
 import { renderReport } from '../../formats/report/renderReport';
+import { createProgressReporter, scaleProgress } from '../register/progress';
 import {
   allocateDataPath,
   discardPath,
@@ -21,8 +22,9 @@ import { loadJob } from './loadJob';
 import { loadReportImages } from './loadReportImages';
 
 // The renderer reports no progress, so the last step covers all of its work.
-const JOB_PROGRESS_FRACTION = 0.2;
-const IMAGES_PROGRESS_FRACTION = 0.4;
+const JOB_LOADED_FRACTION = 0.2;
+const IMAGES_LOADED_FRACTION = 0.4;
+const HTML_RENDERED_FRACTION = 0.6;
 
 // The renderer takes one document at a time, and a number is printed in the
 // file before its row reserves it.
@@ -46,7 +48,6 @@ async function getNextNumbering(database, { reports, dateRange }, settings) {
 }
 
 async function storeReport({ database, services }, { report, html, signal }) {
-  throwIfAborted(signal);
   const path = resolveDataPath(services, report.filePath);
   const temporaryPath = await services.pdf.renderPdf({ html });
   try {
@@ -65,16 +66,17 @@ async function createReport(
   { siteId, dateRange, settings, colors, onProgress, signal },
 ) {
   const { database, services } = runtime;
+  const reportProgress = createProgressReporter({ onProgress, signal });
   const job = await loadJob(runtime, { siteId, dateRange, settings });
   assertJobHasTests(job.summary);
-  onProgress?.(JOB_PROGRESS_FRACTION);
+  await reportProgress(JOB_LOADED_FRACTION);
 
   const content = buildReportContent(job, settings);
-  const images = await loadReportImages(services, content, {
-    signal,
-    onProgress: fraction =>
-      onProgress?.(JOB_PROGRESS_FRACTION + fraction * IMAGES_PROGRESS_FRACTION),
-  });
+  const images = await loadReportImages(
+    services,
+    content,
+    scaleProgress(reportProgress, JOB_LOADED_FRACTION, IMAGES_LOADED_FRACTION),
+  );
   const report = {
     id: services.generateUuid(),
     siteId,
@@ -87,6 +89,7 @@ async function createReport(
     filePath: await allocateDataPath(services, 'reports', 'pdf'),
   };
   const html = renderReport({ report, content, images, colors });
+  await reportProgress(HTML_RENDERED_FRACTION);
   await storeReport(runtime, { report, html, signal });
   onProgress?.(1);
   return report;

@@ -1,5 +1,4 @@
 import { listReportPhotoPaths } from '../../domain/job/reportContent';
-import { throwIfAborted } from '../../domain/UserFacingError';
 import { resolveDataPath } from '../storage/dataFiles';
 
 // Bounds the memory that rendering takes, and keeps the PDF small enough to email.
@@ -14,11 +13,7 @@ async function readDataUrl(fileSystem, path) {
  * Returns a Map from relative path to data URL. It omits a file that is missing,
  * empty or beyond MAX_TOTAL_IMAGE_BYTES; the template reports the omission.
  */
-export async function loadReportImages(
-  services,
-  content,
-  { onProgress, signal },
-) {
+export async function loadReportImages(services, content, reportProgress) {
   const { fileSystem } = services;
   const relativePaths = [
     content.signature?.imagePath,
@@ -28,7 +23,6 @@ export async function loadReportImages(
   const images = new Map();
   let remainingBytes = MAX_TOTAL_IMAGE_BYTES;
   for (const [index, relativePath] of relativePaths.entries()) {
-    throwIfAborted(signal);
     const path = resolveDataPath(services, relativePath);
     const byteCount = (await fileSystem.exists(path))
       ? await fileSystem.getFileSize(path)
@@ -37,7 +31,7 @@ export async function loadReportImages(
       images.set(relativePath, await readDataUrl(fileSystem, path));
       remainingBytes -= byteCount;
     }
-    onProgress((index + 1) / relativePaths.length);
+    await reportProgress((index + 1) / relativePaths.length);
   }
   return images;
 }

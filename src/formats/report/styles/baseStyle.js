@@ -35,6 +35,7 @@ export function renderBaseStyle({ colors, reference }) {
         --border: ${colors.inputBorder};
         --primary: ${colors.primary};
         --accent-tint: ${colors.accentTint};
+        --pass-bar: ${colors.passBar};
         --fail: ${colors.fail};
         --fail-tint: ${colors.failTint};
         color: var(--text);
@@ -51,6 +52,7 @@ export function renderBaseStyle({ colors, reference }) {
         font-family: Inter-Bold, var(--system-fonts);
         font-weight: 700;
         letter-spacing: -0.02em;
+        word-spacing: 0.06em;
       }
       h3,
       .strong,

@@ -1,15 +1,30 @@
 import { html } from '../html';
 
+// The minimum height fits the page on iOS, which prints CSS lengths 7% larger.
+// The banner and the gaps share whatever height the content leaves.
 export const CERTIFICATE_STYLE = html`
   <style>
+    .certificate {
+      display: flex;
+      flex-direction: column;
+      min-height: 248mm;
+      font-size: 12px;
+    }
     .certificate h3 {
       margin: 2px 0;
       font-size: 15px;
     }
     .certificate .columns,
-    .certificate table,
     .results {
-      margin-top: 24px;
+      flex-grow: 1;
+      margin-top: 18px;
+    }
+    .certificate table {
+      margin-top: 16px;
+    }
+    .sign-off {
+      flex-wrap: wrap;
+      align-content: flex-end;
     }
     .letterhead {
       display: flex;
@@ -32,9 +47,13 @@ export const CERTIFICATE_STYLE = html`
     }
 
     .banner {
+      display: flex;
+      flex: 3 0 auto;
+      flex-direction: column;
+      justify-content: center;
       position: relative;
       overflow: hidden;
-      padding: 32px 26px 30px;
+      padding: 18px 26px;
       border-radius: 16px 16px 0 0;
       background: var(--primary);
       color: var(--paper);
@@ -50,10 +69,10 @@ export const CERTIFICATE_STYLE = html`
     }
     .emblem {
       position: absolute;
-      top: 0;
-      right: 0;
-      width: 240px;
-      height: 100%;
+      top: calc(50% - 150px);
+      right: -55px;
+      width: 300px;
+      height: 300px;
     }
     .emblem circle {
       stroke: currentColor;
@@ -84,18 +103,25 @@ export const CERTIFICATE_STYLE = html`
       border-radius: 4px;
       background: var(--status);
     }
+    .bar > .pass {
+      background: var(--pass-bar);
+    }
     .bar > * + * {
       margin-left: 3px;
     }
     .tile {
       flex: 1;
-      padding: 12px 14px;
+      padding: 11px 13px;
+      border: 1.5px solid var(--tint);
       border-radius: 12px;
       background: var(--tint);
       color: var(--status);
     }
     .tile + .tile {
       margin-left: 10px;
+    }
+    .tile.fail {
+      border-color: var(--status);
     }
     .tile-count {
       font-size: 30px;

@@ -28,7 +28,6 @@ export const FAULT_STYLE = html`
       display: flex;
       margin: 0 14px;
       padding: 10px 0;
-      break-inside: avoid;
     }
     .event + .event {
       border-top: 1px solid var(--border);
@@ -41,6 +40,9 @@ export const FAULT_STYLE = html`
       position: relative;
       margin: 8px 8px 0 0;
       vertical-align: top;
+    }
+    .photo + p {
+      margin-top: 6px;
     }
     .photo > * {
       position: absolute;

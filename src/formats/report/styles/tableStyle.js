@@ -58,6 +58,15 @@ export const TABLE_STYLE = html`
     .due-date {
       font-size: 8.5px;
     }
+    .row .badge {
+      padding-top: 0;
+      padding-bottom: 0;
+      line-height: 14px;
+      vertical-align: top;
+    }
+    .row .badge + .caption {
+      margin-top: 1px;
+    }
     .row .remark {
       margin-top: 2px;
       font-size: 9px;
@@ -73,7 +82,7 @@ export const TABLE_STYLE = html`
     }
     .due-date span {
       display: inline-block;
-      min-width: 26px;
+      min-width: 39px;
     }
   </style>
 `;
