@@ -5,11 +5,12 @@ const { v2: webdav } = require('webdav-server');
  * URL path `basePath`. It ignores credentials.
  */
 function createReceiver({ directory, basePath }) {
+  const userManager = new webdav.SimpleUserManager();
   const server = new webdav.WebDAVServer({
     httpAuthentication: {
       askForAuthentication: () => ({}),
       getUser: (context, callback) =>
-        server.userManager.getDefaultUser(user => callback(null, user)),
+        userManager.getDefaultUser(user => callback(null, user)),
     },
   });
   server.setFileSystemSync(basePath, new webdav.PhysicalFileSystem(directory));

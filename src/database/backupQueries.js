@@ -2,6 +2,10 @@ import { executeForValues, insertRows, selectFirstRow } from './statements';
 
 const TEST_ID_PAGE_SIZE = 5000;
 
+const SELECT_LABELS = `
+  SELECT applianceUuid, latestTestId || ' ' || latestStatus || ' ' || isFailed AS resultKey
+  FROM applianceStatus`;
+
 /** Returns when the oldest test not in the last backup was saved, or null. */
 export async function findOldestUnbackedSaveTime(executor, lastBackupAt) {
   const { savedAt } = await selectFirstRow(
@@ -84,30 +88,24 @@ export async function listSchemaNames(executor) {
 /** Returns the label queue in order, with the result that each label shows. */
 export function listQueuedLabels(executor) {
   return executor.execute(
-    `SELECT applianceUuid, latestTestId, latestStatus
-     FROM printJob JOIN applianceStatus USING (applianceUuid) ORDER BY sequence`,
+    `${SELECT_LABELS} JOIN printJob USING (applianceUuid) ORDER BY sequence`,
   );
 }
 
 /** Queues only those `queuedLabels` that would show the same result here. */
 export async function replaceLabelQueue(executor, queuedLabels) {
-  const statuses = await executeForValues(
+  const labels = await executeForValues(
     executor,
     queuedLabels.map(label => label.applianceUuid),
-    placeholders => `SELECT applianceUuid, latestTestId, latestStatus
-      FROM applianceStatus WHERE applianceUuid IN (${placeholders})`,
+    placeholders => `${SELECT_LABELS} WHERE applianceUuid IN (${placeholders})`,
   );
-  const statusesByUuid = new Map(
-    statuses.map(status => [status.applianceUuid, status]),
+  const resultKeysByUuid = new Map(
+    labels.map(label => [label.applianceUuid, label.resultKey]),
   );
   const printJobs = queuedLabels
-    .filter(({ applianceUuid, latestTestId, latestStatus }) => {
-      const status = statusesByUuid.get(applianceUuid);
-      return (
-        status?.latestTestId === latestTestId &&
-        status.latestStatus === latestStatus
-      );
-    })
+    .filter(
+      label => resultKeysByUuid.get(label.applianceUuid) === label.resultKey,
+    )
     .map(({ applianceUuid }) => ({ applianceUuid }));
   await executor.execute('DELETE FROM printJob');
   await insertRows(executor, 'printJob', printJobs);
