@@ -24,7 +24,7 @@ const HEIGHT = 200;
 const MARGIN = 20;
 const VERTICAL_MARGIN = 18;
 
-const QR_COLUMN_WIDTH = 176;
+const QR_COLUMN_WIDTH = 178;
 const QR_QUIET_ZONE_MODULES = 4;
 
 const LINEAR_MODULE_WIDTH = 2;

@@ -17,13 +17,14 @@ const BUSINESS_FONT_SIZE = 16;
 const MIN_BUSINESS_FONT_SIZE = 12;
 const CAPITAL_HEIGHT_EM = 0.75;
 
-// Upper bounds for Inter Bold, which is wider than Inter Regular and ZPL font 0.
+// Upper bounds over Inter Bold, Inter Regular and ZPL font 0.
 const CHARACTER_WIDTHS_EM = [
   [/[ ijlI]/, 0.3],
-  [/[-.,:;'!|/()frt]/, 0.48],
+  [/[.,:;'!/()frt]/, 0.48],
   [/[a-eghknopqsuvxyzEFJL]/, 0.64],
-  [/[0-9BPRSTZ&#$+<=>?_]/, 0.69],
+  [/[0-9BPRSTZ&#$?_|]/, 0.69],
   [/[ACDGHKNOQUVXY]/, 0.79],
+  [/[-+mwM]/, 0.95],
 ];
 const MAX_CHARACTER_WIDTH_EM = 1.1;
 
