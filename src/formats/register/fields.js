@@ -11,7 +11,7 @@ const ASSET = '(asset|appliance|app|item|equipment|equip)';
 const NUMBER = '(id|idno|idnumber|no|nr|num|number|ref|code|tag)';
 const INSTRUMENT = '(instrument|testinstrument|pattester|meter)';
 const PERIOD = '(period|interval|frequency|freq)';
-const VERDICT = '(result|status|outcome|passfail|pf)';
+const VERDICT = '(result|status|outcome|(result|status)?(pass(or)?fail|pf))';
 
 function defineField(key, header, label, spellings = []) {
   const patterns = spellings.map(spelling => new RegExp(`^(${spelling})$`));

@@ -4,6 +4,8 @@ import { findUnit, findUnitScale, normalizeUnitSymbols } from './units';
 const MAX_HEADER_LENGTH = 80;
 // The conditions of a test, as in "Earth bond 200 mA" or "Insulation @ 500V".
 const CONDITION_PATTERN = /\b(\d{2,4}) ?(v ?dc|v|ma|a)\b/;
+// As in "Earth in ohms" or "Date (dd/mm/yyyy)".
+const FILLER_PATTERN = /\b(in|dd.mm.yy(yy)?)\b/;
 
 /**
  * Reduces "Insulation 250V (MΩ)" to
@@ -13,7 +15,7 @@ export function parseHeader(header) {
   const text = normalizeUnitSymbols(header.slice(0, MAX_HEADER_LENGTH))
     .replace('#', ' no')
     .replaceAll('_', ' ')
-    .replace(/\bin\b/, '');
+    .replace(FILLER_PATTERN, '');
   const condition = CONDITION_PATTERN.exec(text);
   const words = text.replace(CONDITION_PATTERN, '').match(/[a-z0-9]+/g) ?? [];
   const unitIndex = words.length - (words.at(-1) === 'limit' ? 2 : 1);

@@ -17,7 +17,7 @@ import { findUnit, findUnitScale, normalizeUnitSymbols } from './units';
 const QUANTITY_PATTERN = /^([\d.,]+(?:e[+-]?\d+)?)\s*(.*)$/is;
 // Spreadsheets write these for a computed, tiny or digit-grouped value.
 const LONG_NUMBER_PATTERN = /^\d+(\.\d{10,}|([.,]\d+)?e[+-]?\d+)$/i;
-const GROUPED_NUMBER_PATTERN = /^\d{1,3}(,\d{3})+\.\d+$/;
+const GROUPED_NUMBER_PATTERN = /^(\d{1,3})([.,\s])(\d{3}(?!\2)[.,]\d+)$/;
 
 const formatDecimal = value => value.toFixed(9).replace(/\.?0+$/, '');
 
@@ -25,7 +25,7 @@ function simplifyNumberText(text) {
   if (LONG_NUMBER_PATTERN.test(text)) {
     return formatDecimal(Number(text.replace(',', '.')));
   }
-  return GROUPED_NUMBER_PATTERN.test(text) ? text.replaceAll(',', '') : text;
+  return text.replace(GROUPED_NUMBER_PATTERN, '$1$3');
 }
 
 /**
@@ -87,7 +87,7 @@ export const parseCableArea = createNumberParser(
 );
 
 export function parsePrice(text, column) {
-  const pricePence = parsePricePence(text);
+  const pricePence = parsePricePence(simplifyNumberText(text));
   if (pricePence === null) {
     throw createCellError(text, column, 'a price in pounds');
   }

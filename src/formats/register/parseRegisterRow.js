@@ -14,6 +14,7 @@ import { createValueReader } from './rowValues';
 
 // Any other reference, such as a job number, may be shared by many tests.
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+const TOTAL_PATTERN = /^(sub|grand )?totals?([\s:]|$)/i;
 
 function hasTestEvidence(values, measurements) {
   return (
@@ -54,6 +55,9 @@ export function createRowParser({ headers, mapping, isMonthFirst }) {
     const { outcome, testDate } = values;
     if (outcome === null && hasTestEvidence(values, measurements)) {
       throw createRowError('The test has no Pass or Fail');
+    }
+    if (outcome === null && TOTAL_PATTERN.test(values.applianceId)) {
+      throw createRowError('The row is a total, not an appliance');
     }
     const hasTest = outcome !== null && outcome !== 'information';
     if (hasTest && !testDate) {

@@ -22,6 +22,14 @@ import {
 
 export const DATE_KEYS = ['testDate', 'calibrationDate', 'calibrationDueDate'];
 
+const NO_BREAK_SPACE = '\u00A0';
+const IDENTIFIER_KEYS = [
+  'customerName',
+  'siteName',
+  'locationName',
+  'applianceId',
+  'oldApplianceId',
+];
 // A spreadsheet gives many appliances the same such ID: 5.01235E+12, #REF!
 const DAMAGED_ID_PATTERN = /^(\d([.,]\d+)?E\+\d\d|#(N\/A|REF!|VALUE!|NAME\?))$/;
 
@@ -57,6 +65,15 @@ const PARSERS_BY_KEY = {
   source: parseSource,
   statedFailure: parseStatedFailure,
 };
+
+/** A no-break space looks like a space, but would not match a typed one. */
+function normalizeIdentifiers(values) {
+  for (const key of IDENTIFIER_KEYS) {
+    if (values[key]?.includes(NO_BREAK_SPACE)) {
+      values[key] = values[key].replaceAll(NO_BREAK_SPACE, ' ');
+    }
+  }
+}
 
 function assertUsableId(applianceId) {
   if (!applianceId) {
@@ -117,6 +134,9 @@ export function createValueReader(columns) {
       if (parseCell ? !isNoValue(text) : text !== '') {
         values[column.key] = parseCell ? parseCell(text, column) : text;
       }
+    }
+    if (!values.source) {
+      normalizeIdentifiers(values);
     }
     assertUsableId(values.applianceId);
     values.outcome = readOutcome(cells, outcomeColumns);

@@ -76,7 +76,7 @@ async function writePlan(executor, plan, reportProgress) {
   const insertTests = (batchExecutor, tests) =>
     insertTestRecords(
       batchExecutor,
-      tests.map(test => Object.assign(test, { savedAt: now, photos: [] })),
+      tests.map(test => ({ ...test, savedAt: now, photos: [] })),
     );
   const { newAppliances, updatedAppliances, testRecords } = plan;
   const testedUuids = removeDuplicates(
