@@ -166,7 +166,7 @@ export function renderCertificateSection({ report, content, images }) {
       </div>
       <p class="statement caption">
         This certificate covers only the appliances in the attached register, in
-        their condition when last tested.
+        their condition on the dates shown.
         ${report.revision > 1 && 'It replaces all earlier revisions.'}
       </p>
     </section>

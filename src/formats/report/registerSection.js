@@ -147,9 +147,9 @@ function groupByLocation(appliances) {
 }
 
 function renderLocation(appliances) {
-  return renderTable({
+  const table = renderTable({
     heading: html`
-      <div class="location">
+      <div class="location-title">
         <h3>${appliances[0].locationName || 'No location'}</h3>
         <p class="secondary no-wrap">
           ${formatCount(appliances.length, 'appliance')}
@@ -161,6 +161,7 @@ function renderLocation(appliances) {
     getRowClass: ({ status }) => status === 'fail' && 'failed-row',
     renderRowFooter: ({ tests }) => renderRemarks(tests.at(-1)),
   });
+  return html`<div class="location">${table}</div>`;
 }
 
 export function renderRegisterSection({ content, reference }) {

@@ -1,8 +1,5 @@
 import { html } from '../html';
 
-// Android's WebView cannot load the app's fonts, so each family is paired with
-// the weight that its system fallback needs.
-
 /** `reference` is printed inside a CSS string, so it must hold no user text. */
 export function renderBaseStyle({ colors, reference }) {
   return html`
@@ -46,6 +43,7 @@ export function renderBaseStyle({ colors, reference }) {
         print-color-adjust: exact;
         -webkit-text-size-adjust: none;
       }
+      /* font-weight is for the fallback: Android's WebView has no app fonts. */
       h1,
       h2,
       .tile-count {

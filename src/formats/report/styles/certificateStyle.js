@@ -1,6 +1,6 @@
 import { html } from '../html';
 
-// The minimum height fits the page on iOS, which prints CSS lengths 7% larger.
+// The minimum height fits the page in WebKit, which prints lengths 7% larger.
 // The banner and the gaps share whatever height the content leaves.
 export const CERTIFICATE_STYLE = html`
   <style>

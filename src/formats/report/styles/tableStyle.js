@@ -8,9 +8,6 @@ export const TABLE_STYLE = html`
       table-layout: fixed;
       font-size: 10px;
     }
-    table + table {
-      margin-top: 18px;
-    }
     thead {
       break-inside: avoid;
       break-after: avoid;
@@ -19,13 +16,24 @@ export const TABLE_STYLE = html`
     .row {
       break-inside: avoid;
     }
-    .location {
+    .location + .location {
+      margin-top: 18px;
+    }
+    /* WebKit ignores break-after, so reserve the height of a title and a row. */
+    .location::before {
+      content: '';
+      display: block;
+      height: 150px;
+      margin-bottom: -150px;
+      break-inside: avoid;
+    }
+    .location-title {
       display: flex;
       align-items: baseline;
       justify-content: space-between;
       padding-bottom: 6px;
     }
-    .location p {
+    .location-title p {
       margin-left: 16px;
     }
     .column-titles {
