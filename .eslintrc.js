@@ -101,6 +101,7 @@ module.exports = {
   extends: '@react-native',
   ignorePatterns: ['build/'],
   env: { es2021: true },
+  globals: { performance: 'readonly' },
   rules: {
     'no-undef': 'error',
     'no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -1,9 +1,9 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
+import { App } from './App';
 import { name as appName } from './app.json';
+import { createNativeServices } from './src/services/createNativeServices';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createNativeServices();
+const Root = () => <App services={services} />;
+
+AppRegistry.registerComponent(appName, () => Root);

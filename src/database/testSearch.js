@@ -27,6 +27,17 @@ export async function countTests(executor, filter) {
   );
 }
 
+export function countOutcomes(executor, dateRange) {
+  const { sql, parameters } = buildDateCondition(dateRange);
+  return selectFirstRow(
+    executor,
+    `SELECT count(*) AS testCount, total(overallStatus = 'pass') AS passedCount,
+       total(overallStatus = 'fail') AS failedCount
+     FROM testRecord WHERE ${sql}`,
+    parameters,
+  );
+}
+
 /**
  * Returns one page of test summaries, newest first. When more follow,
  * `nextCursor` continues the list and `lastDayCount` is the number of matches

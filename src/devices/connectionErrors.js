@@ -21,3 +21,14 @@ export function createConnectionError(code, deviceKind, message) {
     code,
   });
 }
+
+export async function assertBluetoothAccess(bluetooth, deviceKind) {
+  const status = await bluetooth.requestAccess();
+  if (status !== 'ready') {
+    throw createConnectionError(
+      status,
+      deviceKind,
+      `Bluetooth access status is ${status}`,
+    );
+  }
+}

@@ -1,7 +1,10 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { splitIntoChunks } from '../domain/collections';
 import { createTaskQueue } from '../domain/createTaskQueue';
-import { createConnectionError } from './connectionErrors';
+import {
+  assertBluetoothAccess,
+  createConnectionError,
+} from './connectionErrors';
 
 const MAX_WRITE_BYTES = 20;
 
@@ -37,13 +40,6 @@ export function createSerialTransport(
     }
   }
 
-  async function assertAccess() {
-    const status = await bluetooth.requestAccess();
-    if (status !== 'ready') {
-      throw createError(status, `Bluetooth access status is ${status}`);
-    }
-  }
-
   async function openLink(link) {
     const connection = await bluetooth.connect(link.deviceId, {
       onDisconnect: () => closeLink(link, 'dropped'),
@@ -75,7 +71,7 @@ export function createSerialTransport(
     if (activeLink?.deviceId === deviceId) {
       return;
     }
-    await assertAccess();
+    await assertBluetoothAccess(bluetooth, deviceKind);
     await closeLink(activeLink, `replaced by device ${deviceId}`);
     const link = { deviceId, isReady: false, enqueueWrite: createTaskQueue() };
     activeLink = link;

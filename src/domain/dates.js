@@ -56,6 +56,10 @@ export function formatDate(instantOrDate) {
   return format(parseISO(instantOrDate), 'd MMM yyyy');
 }
 
+export function formatMonth(instant) {
+  return format(new Date(instant), 'MMM ’yy');
+}
+
 export function formatTime(instant) {
   return format(new Date(instant), 'HH:mm');
 }

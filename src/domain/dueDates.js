@@ -2,6 +2,7 @@ import { addLocalDays, addLocalMonths, toLocalDate } from './dates';
 import { findUnresolvedFailure } from './failureHistory';
 
 export const DUE_WINDOW_DAYS = 30;
+export const PLANNING_WINDOW_DAYS = 90;
 
 export function calculateDueDate(testedAt, retestMonths) {
   return retestMonths

@@ -73,9 +73,15 @@ export const TEST_TYPES = {
   },
 };
 
-export const TEST_TYPE_OPTIONS = Object.entries(TEST_TYPES).map(
-  ([value, { label }]) => ({ value, label }),
-);
+function toOptions(definitions) {
+  return Object.entries(definitions).map(([value, { label }]) => ({
+    value,
+    label,
+  }));
+}
+
+export const MEASUREMENT_KIND_OPTIONS = toOptions(MEASUREMENT_KINDS);
+export const TEST_TYPE_OPTIONS = toOptions(TEST_TYPES);
 
 export const DEFAULT_TEST_VOLTAGE = 500;
 export const TEST_VOLTAGES = [DEFAULT_TEST_VOLTAGE, 250];

@@ -68,6 +68,21 @@ export function evaluateMeasurement({ kind, limit, result }) {
   return word === getResultWords(kind).pass ? 'pass' : 'fail';
 }
 
+/** Adds `comparator` to a typed reading, or removes it if it is already there. */
+export function toggleComparator(result, comparator) {
+  const digits = (result ?? '').replace(/[<>a-z]/gi, '');
+  return result?.startsWith(comparator) ? digits : comparator + digits;
+}
+
+/** Numbers a repeated kind from its second row: "Earth bond 2". */
+export function formatRowLabel(measurements, rowIndex) {
+  const { kind } = measurements[rowIndex];
+  const { length } = measurements
+    .slice(0, rowIndex + 1)
+    .filter(row => row.kind === kind);
+  return MEASUREMENT_KINDS[kind].label + (length > 1 ? ` ${length}` : '');
+}
+
 export function formatResult({ kind, result }) {
   if (result === null) {
     return 'Not Tested';

@@ -64,3 +64,14 @@ export function listReadingSeries(history) {
     }))
     .filter(({ points }) => points.length > 0);
 }
+
+/** Selects the trend that best explains `testRecord`: a failed kind, or else the first. */
+export function selectKeySeries(testRecord, history) {
+  const trends = listReadingSeries(history).filter(
+    ({ points }) => points.length > 1,
+  );
+  const failedKind = testRecord.measurements.find(
+    row => evaluateMeasurement(row) === 'fail',
+  )?.kind;
+  return trends.find(({ kind }) => kind === failedKind) ?? trends[0] ?? null;
+}

@@ -3,6 +3,8 @@ import { addLocalDays } from './dates';
 /** A visit ends by itself after this many days without a test or a mark. */
 export const VISIT_TIMEOUT_DAYS = 14;
 
+export const VISIT_SCOPE_LABELS = { due: 'What is due', all: 'Everything' };
+
 export const ABSENCE_LABELS = {
   notFound: 'Not found',
   inUse: 'In use',

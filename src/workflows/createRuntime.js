@@ -1,4 +1,6 @@
 import { createDatabase } from '../database/createDatabase';
+import { createLabelPrinter } from '../devices/createLabelPrinter';
+import { createTesterLink } from '../devices/createTesterLink';
 import { LIVE_FILE_NAME, settleReplacement } from './storage/databaseFiles';
 
 /** Creates the long-lived objects that every workflow receives. */
@@ -11,5 +13,7 @@ export function createRuntime(services) {
   return {
     services,
     database: createDatabase({ openDatabase }, LIVE_FILE_NAME),
+    testerLink: createTesterLink(services.bluetooth),
+    labelPrinter: createLabelPrinter(services.bluetooth),
   };
 }

@@ -1,0 +1,33 @@
+import { memo, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { GRADIENTS } from '../../theme/tokens';
+
+/** Fills its parent, which clips it with `overflow-hidden`. */
+export const GradientBackground = memo(function GradientBackground({
+  gradient,
+}) {
+  const id = useId();
+  const [startColor, endColor] = GRADIENTS[gradient];
+  return (
+    <View
+      aria-hidden
+      style={[StyleSheet.absoluteFill, { backgroundColor: startColor }]}
+    >
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 1 1"
+        preserveAspectRatio="none"
+      >
+        <Defs>
+          <LinearGradient id={id} x1="0" y1="0" x2="1" y2="1">
+            <Stop offset="0" stopColor={startColor} />
+            <Stop offset="1" stopColor={endColor} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="1" height="1" fill={`url(#${id})`} />
+      </Svg>
+    </View>
+  );
+});

@@ -1,0 +1,19 @@
+import { Children, Fragment } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../context/ColorSchemeProvider';
+import { Card } from './Card';
+
+/** A card with a divider between its rows. */
+export function ListCard({ children }) {
+  const { tw } = useTheme();
+  return (
+    <Card>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={child.key}>
+          {index > 0 && <View style={tw`mx-3.5 h-px bg-border`} />}
+          {child}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,12 @@
+import { customerEndpoints } from '../store/endpoints/customers';
+import { useSetting } from './useSettings';
+
+/** Returns the site with its `customerName`, or undefined. */
+export function useSite(siteId) {
+  const { data: sites } = customerEndpoints.listSites.useQuery();
+  return sites?.find(({ id }) => id === siteId);
+}
+
+export function useCurrentSite() {
+  return useSite(useSetting('currentSiteId'));
+}

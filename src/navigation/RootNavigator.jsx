@@ -1,0 +1,40 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useStore } from 'react-redux';
+import { useTheme } from '../context/ColorSchemeProvider';
+import { DETAIL_SCREENS } from './detailScreens';
+import { MainDrawer } from './MainDrawer';
+
+const Stack = createNativeStackNavigator();
+
+/** Reopens an interrupted test or edit above Home. */
+function createInitialState({ testDrafts }) {
+  const names = [
+    'Main',
+    testDrafts.new?.isEdited && 'NewTest',
+    testDrafts.edit?.isEdited && 'EditTest',
+  ];
+  return { routes: names.filter(Boolean).map(name => ({ name })) };
+}
+
+export function RootNavigator() {
+  const { navigationTheme } = useTheme();
+  const store = useStore();
+  const [initialState] = useState(() => createInitialState(store.getState()));
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Main" component={MainDrawer} />
+        {Object.entries(DETAIL_SCREENS).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+import { IconButton } from '../../components';
+import { useNotifications } from '../../context/NotificationProvider';
+import { getDisplayStatus } from '../../domain/outcome';
+import { useCommand } from '../../hooks/useCommand';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDraftEditor, useTestDraft } from '../../hooks/useDraftEditor';
+import { useConfirmWarnings } from '../../hooks/useSaveTest';
+import { savingEndpoints } from '../../store/endpoints/saving';
+import { discardTestDraft } from '../../store/testDraftThunks';
+import { TestSteps } from './TestSteps';
+
+function EditTestSteps({ testDraft }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const { showToast } = useNotifications();
+  const editor = useDraftEditor(testDraft);
+  const confirmWarnings = useConfirmWarnings();
+  const saveCorrection = useCommand(
+    savingEndpoints.saveCorrection,
+    'Changes not saved',
+  );
+  const releaseGuard = useDiscardGuard(testDraft.isEdited, () =>
+    dispatch(discardTestDraft('edit')),
+  );
+
+  async function saveDraft() {
+    if (!(await confirmWarnings(testDraft, editor.history))) {
+      return;
+    }
+    const { error } = await saveCorrection(testDraft);
+    if (!error) {
+      // An edit draft still carries the statuses that were stored.
+      const isOutcomeChanged =
+        getDisplayStatus(editor.outcome) !== getDisplayStatus(testDraft);
+      showToast(
+        'Changes saved',
+        isOutcomeChanged
+          ? {
+              tone: 'warning',
+              message: 'The outcome changed. Check the appliance’s label.',
+            }
+          : {},
+      );
+      releaseGuard();
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <TestSteps
+      title="Edit Result"
+      editor={editor}
+      closeAction={
+        <IconButton
+          icon="close"
+          label="Close test"
+          onPress={navigation.goBack}
+        />
+      }
+      onSave={saveDraft}
+    />
+  );
+}
+
+export function EditTestScreen() {
+  const testDraft = useTestDraft('edit');
+  return testDraft && <EditTestSteps testDraft={testDraft} />;
+}

@@ -1,0 +1,101 @@
+import {
+  Banner,
+  Button,
+  DateField,
+  Section,
+  TextField,
+} from '../../components';
+import { PhotoThumbnails } from '../../components/photos/PhotoThumbnails';
+import { OutcomeCard } from '../../components/records/OutcomeCard';
+import { RetestPeriodFields } from '../../components/testing/RetestPeriodFields';
+import {
+  getCurrentInstant,
+  getToday,
+  moveInstantToDate,
+  toLocalDate,
+} from '../../domain/dates';
+import { listDraftErrors } from '../../domain/draft/draftValidation';
+import { formatTestType } from '../../domain/measurementKinds';
+import { getDisplayStatus } from '../../domain/outcome';
+import {
+  formatApplianceTitle,
+  formatCount,
+  joinParts,
+} from '../../domain/text';
+import { RepairFields } from './RepairFields';
+
+export function FinishStep({ editor, errors, photos }) {
+  const { testDraft, updateDraft, outcome, history } = editor;
+  const testedAt = testDraft.testedAt ?? getCurrentInstant();
+  const notTestedCount = testDraft.measurements.filter(
+    ({ result }) => result === null,
+  ).length;
+  const earlierFailure = listDraftErrors(testDraft, history).find(
+    ({ field }) => field === 'earlierFailure',
+  );
+
+  function changeDate(localDate) {
+    // A new test dated today takes the time at which it is saved.
+    const isNow = testDraft.mode === 'new' && localDate === getToday();
+    updateDraft({
+      testedAt: isNow ? null : moveInstantToDate(testedAt, localDate),
+    });
+  }
+
+  return (
+    <>
+      <OutcomeCard
+        status={earlierFailure ? null : getDisplayStatus(outcome)}
+        title={formatApplianceTitle({
+          ...testDraft,
+          applianceId: testDraft.idText,
+        })}
+        subtitle={joinParts(
+          testDraft.locationName,
+          formatTestType(testDraft.testType),
+          notTestedCount > 0 &&
+            `${formatCount(notTestedCount, 'row')} Not Tested`,
+        )}
+      />
+      {earlierFailure && (
+        <Banner tone="fail" message={earlierFailure.message} />
+      )}
+      {outcome.overallStatus === 'pass' && (
+        <Section title="Retest periods">
+          <RetestPeriodFields editor={editor} error={errors.retestPeriods} />
+        </Section>
+      )}
+      <RepairFields editor={editor} error={errors.repair} />
+      <Section title="Photos">
+        {testDraft.photos.length > 0 && (
+          <PhotoThumbnails
+            photos={testDraft.photos}
+            onSelect={photos.openEditor}
+          />
+        )}
+        <Button
+          variant="outline"
+          isCompact
+          icon="camera"
+          label="Add a photo"
+          isUnavailable={photos.isCameraBlocked}
+          onPress={photos.takePhoto}
+        />
+      </Section>
+      <TextField
+        label="Test notes"
+        hint="The customer sees these on the certificate."
+        multiline
+        value={testDraft.notes}
+        onChangeText={notes => updateDraft({ notes })}
+      />
+      <DateField
+        label="Test date"
+        hint="Choose an earlier date for a result copied from paper."
+        value={toLocalDate(testedAt)}
+        maximumDate={getToday()}
+        onChange={changeDate}
+      />
+    </>
+  );
+}

@@ -1,0 +1,145 @@
+import { View } from 'react-native';
+import { Icon, Text, Touchable } from '../../components';
+import { CableSheet } from '../../components/testing/CableSheet';
+import { LimitSheet } from '../../components/testing/LimitSheet';
+import { ReadingAdvice } from '../../components/testing/ReadingAdvice';
+import { ResultField } from '../../components/testing/ResultField';
+import { ResultKeys } from '../../components/testing/ResultKeys';
+import { useTheme } from '../../context/ColorSchemeProvider';
+import { updateMeasurement } from '../../domain/draft/draftMeasurements';
+import {
+  evaluateMeasurement,
+  formatLimit,
+  formatRowLabel,
+} from '../../domain/measurements';
+import { STATUS_LABELS } from '../../domain/outcome';
+import { findPreviousResult } from '../../domain/readingTrend';
+import { joinParts } from '../../domain/text';
+import { useDisclosure } from '../../hooks/useDisclosure';
+
+const CHECKBOX_FILLS = { pass: 'passFill', fail: 'failFill' };
+
+function RowCheckbox({ label, status, isChecked, onToggle }) {
+  const { tw } = useTheme();
+  const box = (
+    <View
+      style={tw.style(
+        'm-2.5 h-6 w-6 items-center justify-center rounded-lg',
+        isChecked
+          ? `bg-${CHECKBOX_FILLS[status] ?? 'primary'}`
+          : 'border-2 border-textSecondary',
+      )}
+    >
+      {isChecked && (
+        <Icon
+          name={status === 'fail' ? 'close' : 'check'}
+          size={16}
+          color="onFill"
+          strokeWidth={3}
+        />
+      )}
+    </View>
+  );
+  return onToggle ? (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      aria-label={`${label} performed`}
+      onPress={onToggle}
+    >
+      {box}
+    </Touchable>
+  ) : (
+    box
+  );
+}
+
+export function CheckRow({ editor, rowIndex, setup, isActive, onActivate }) {
+  const { tw } = useTheme();
+  const limitSheet = useDisclosure();
+  const calculator = useDisclosure();
+  const { measurements } = editor.testDraft;
+  const { kind, result, isPerformed, testVoltage } = measurements[rowIndex];
+  const label = formatRowLabel(measurements, rowIndex);
+  const isPlanned = setup
+    ? setup.steps.some(step => step.kind === kind)
+    : isPerformed && result !== null;
+  const isChecked = Boolean(result) || isPlanned;
+  const status = isChecked
+    ? evaluateMeasurement(measurements[rowIndex])
+    : 'notTested';
+  const previousResult = findPreviousResult(
+    editor.history,
+    measurements,
+    rowIndex,
+  );
+  const LabelContainer = kind === 'polarity' ? View : Touchable;
+
+  function togglePerformed() {
+    editor.updateDraft(draft =>
+      updateMeasurement(draft, rowIndex, {
+        isPerformed: !isChecked,
+        result: '',
+      }),
+    );
+  }
+
+  return (
+    <View role="group" aria-label={label} style={tw`gap-2 py-1.5 pr-2 pl-3`}>
+      <View style={tw`-ml-2 flex-row items-center`}>
+        <RowCheckbox
+          label={label}
+          status={status}
+          isChecked={isChecked}
+          onToggle={!result && !setup && togglePerformed}
+        />
+        <LabelContainer
+          onPress={limitSheet.open}
+          style={tw`min-h-11 flex-1 justify-center pr-1`}
+        >
+          <Text variant="strong" color={isChecked ? 'text' : 'textSecondary'}>
+            {label}
+          </Text>
+          <Text
+            variant="secondary"
+            color={status in CHECKBOX_FILLS ? status : 'textSecondary'}
+          >
+            {joinParts(
+              STATUS_LABELS[status],
+              formatLimit(measurements[rowIndex]),
+              testVoltage && `${testVoltage} V`,
+              previousResult && `last ${previousResult}`,
+            )}
+          </Text>
+        </LabelContainer>
+        <ResultField
+          editor={editor}
+          rowIndex={rowIndex}
+          label={label}
+          placeholder="–"
+          onFocus={onActivate}
+          style={tw`w-[44%]`}
+        />
+      </View>
+      {isActive && kind !== 'polarity' && (
+        <ResultKeys editor={editor} rowIndex={rowIndex} />
+      )}
+      <ReadingAdvice
+        editor={editor}
+        rowIndex={rowIndex}
+        onOpenCalculator={calculator.open}
+      />
+      {limitSheet.isOpen && (
+        <LimitSheet
+          editor={editor}
+          rowIndex={rowIndex}
+          label={label}
+          onClose={limitSheet.close}
+        />
+      )}
+      {calculator.isOpen && (
+        <CableSheet editor={editor} onClose={calculator.close} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,153 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useStore } from 'react-redux';
+import { useNotifications } from '../../context/NotificationProvider';
+import { useServices } from '../../context/ServicesProvider';
+import { hasElectricalResults } from '../../domain/draft/draftMeasurements';
+import { listDraftErrors } from '../../domain/draft/draftValidation';
+import {
+  completeAsPass,
+  completeAsVisualOnly,
+  confirmVisualCheck,
+} from '../../domain/draft/quickTest';
+import { applySetup } from '../../domain/draft/testerRun';
+import {
+  computeOutcome,
+  getDisplayStatus,
+  STATUS_LABELS,
+} from '../../domain/outcome';
+import { joinParts } from '../../domain/text';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useSaveTest } from '../../hooks/useSaveTest';
+import { useExclusiveAction } from './useExclusiveAction';
+
+const SHEET_FIELDS = ['visual', 'retestPeriods'];
+const FULL_FLOW_FIELDS = ['fuseText', 'priceText'];
+
+/** The behaviour of Pass, Visual only and Fail. `onAttention` scrolls to the notices. */
+export function useQuickActions({ editor, tester, commitId, onAttention }) {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const store = useStore();
+  const { system } = useServices();
+  const { showToast } = useNotifications();
+  const { testDraft, updateDraft, history, outcome } = editor;
+  const saveTest = useSaveTest(history);
+  const { isCoolingDown, runExclusively, startCooldown } = useExclusiveAction();
+  const missingInput = useDisclosure();
+  const [rejection, setRejection] = useState(null);
+  const getLatestDraft = () => store.getState().testDrafts.new;
+
+  function openFullFlow() {
+    const [error] = listDraftErrors(getLatestDraft(), history);
+    updateDraft({ step: error?.step ?? 'Visual' });
+    navigation.navigate('NewTest', { isFromQuickTest: true });
+  }
+
+  /** Resolves to the draft as `complete` fills it, or shows what blocks it. */
+  async function prepareDraft(complete, retryAction) {
+    Keyboard.dismiss();
+    const idResult = await commitId();
+    if (idResult === 'switched') {
+      return null;
+    }
+    const completedDraft = complete(getLatestDraft());
+    const [error] = listDraftErrors(completedDraft, history);
+    if (
+      computeOutcome(completedDraft).overallStatus === 'fail' ||
+      FULL_FLOW_FIELDS.includes(error?.field)
+    ) {
+      openFullFlow();
+    } else if (SHEET_FIELDS.includes(error?.field)) {
+      missingInput.open({
+        field: error.field,
+        onContinue: () => runExclusively(retryAction),
+      });
+    } else if (error) {
+      setRejection({ testDraft: getLatestDraft(), error });
+      onAttention();
+    } else if (idResult === 'unchanged') {
+      return completedDraft;
+    }
+    return null;
+  }
+
+  async function saveDraft(completedDraft) {
+    // A retest is not a pattern for the next appliance, which would be a new one.
+    const nextDescription = testDraft.applianceUuid
+      ? ''
+      : completedDraft?.description;
+    const save =
+      completedDraft && (await saveTest(completedDraft, nextDescription));
+    if (!save) {
+      return;
+    }
+    const { applianceId, description } = save.testRecord;
+    startCooldown();
+    system.vibrate();
+    showToast(`${applianceId} saved`, {
+      message: joinParts(
+        description,
+        STATUS_LABELS[getDisplayStatus(save.testRecord)],
+      ),
+    });
+    onAttention();
+    if (route.params?.closesAfterSave) {
+      navigation.goBack();
+    }
+  }
+
+  async function passByHand() {
+    await saveDraft(await prepareDraft(completeAsPass, passByHand));
+  }
+
+  async function passVisualOnly() {
+    await saveDraft(await prepareDraft(completeAsVisualOnly, passVisualOnly));
+  }
+
+  async function runAndPass() {
+    const simulatePass = draft =>
+      completeAsPass(tester.setup ? applySetup(draft, tester.setup) : draft);
+    if (await prepareDraft(simulatePass, runAndPass)) {
+      updateDraft(confirmVisualCheck);
+      const testedDraft = await tester.startRun(tester.setup);
+      if (!testedDraft) {
+        onAttention();
+      } else if (computeOutcome(testedDraft).overallStatus === 'pass') {
+        await saveDraft(testedDraft);
+      } else {
+        openFullFlow();
+      }
+    }
+  }
+
+  async function failAppliance() {
+    if ((await commitId()) === 'unchanged') {
+      openFullFlow();
+    }
+  }
+
+  const hasResults = hasElectricalResults(testDraft);
+  // After a discarded run the button stays a run, so a habitual tap passes nothing.
+  const usesTester =
+    (tester.status === 'connected' || tester.failure !== null) && !hasResults;
+  const canPass =
+    outcome.overallStatus !== 'fail' &&
+    editor.isHistoryLoaded &&
+    !isCoolingDown;
+  return {
+    usesTester,
+    canPass,
+    canPassVisualOnly: canPass && !hasResults,
+    missingInput,
+    errors:
+      rejection?.testDraft === testDraft
+        ? { [rejection.error.field]: rejection.error.message }
+        : {},
+    passAppliance: () => runExclusively(usesTester ? runAndPass : passByHand),
+    runAndPass: () => runExclusively(runAndPass),
+    passVisualOnly: () => runExclusively(passVisualOnly),
+    failAppliance: () => runExclusively(failAppliance),
+  };
+}

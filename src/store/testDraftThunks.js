@@ -1,0 +1,69 @@
+import { hasDraftResults } from '../domain/draft/testDraft';
+import { discardUnsavedPhotos } from '../workflows/testing/photos';
+import {
+  generateApplianceId,
+  startTestDraft,
+} from '../workflows/testing/startTestDraft';
+import { clearTestDraft, setTestDraft } from './testDraftSlice';
+
+/**
+ * Applies `transform` to the stored draft, unless another draft has replaced it:
+ * a photo or a reading that arrives late must not reach the next appliance.
+ */
+export const transformTestDraft =
+  ({ id, mode }, transform) =>
+  (dispatch, getState) => {
+    const testDraft = getState().testDrafts[mode];
+    if (testDraft?.id !== id) {
+      return null;
+    }
+    return dispatch(setTestDraft(transform(testDraft))).payload;
+  };
+
+export const discardTestDraft = mode => (dispatch, getState, runtime) => {
+  const testDraft = getState().testDrafts[mode];
+  dispatch(clearTestDraft(mode));
+  return testDraft && discardUnsavedPhotos(runtime, testDraft);
+};
+
+/** Replaces the new-test draft. `options` are those of startTestDraft. */
+export const replaceTestDraft =
+  options => async (dispatch, getState, runtime) => {
+    const { settings, testDrafts } = getState();
+    const testDraft = await startTestDraft(runtime, {
+      siteId: settings.currentSiteId,
+      ...options,
+      settings,
+    });
+    dispatch(setTestDraft(testDraft));
+    if (testDrafts.new) {
+      await discardUnsavedPhotos(runtime, testDrafts.new);
+    }
+    return testDraft;
+  };
+
+/** Brings the new-test draft's generated ID and visual mode up to date. */
+export const refreshTestDraft = () => async (dispatch, getState, runtime) => {
+  const { settings, testDrafts } = getState();
+  if (!testDrafts.new) {
+    return;
+  }
+  const generatedId = await generateApplianceId(runtime, settings);
+  const visualMode = settings.extendedVisual ? 'extended' : 'basic';
+  dispatch(
+    transformTestDraft(testDrafts.new, testDraft => {
+      if (hasDraftResults(testDraft)) {
+        return testDraft;
+      }
+      const { applianceId } = generatedId;
+      const usesGeneratedId =
+        testDraft.idText === testDraft.generatedId.applianceId;
+      return {
+        ...testDraft,
+        visualMode,
+        generatedId,
+        ...(usesGeneratedId && { applianceId, idText: applianceId }),
+      };
+    }),
+  );
+};
