@@ -18,10 +18,10 @@ export function parseHeader(header) {
     .replace(FILLER_PATTERN, '');
   const condition = CONDITION_PATTERN.exec(text);
   const words = text.replace(CONDITION_PATTERN, '').match(/[a-z0-9]+/g) ?? [];
-  const unitIndex = words.length - (words.at(-1) === 'limit' ? 2 : 1);
+  const unitIndex = words.findLastIndex(word => word !== 'limit');
   const unit = unitIndex > 0 ? findUnit(words[unitIndex]) : null;
   return {
-    name: (unit ? words.toSpliced(unitIndex, 1) : words).join(''),
+    name: words.filter((word, index) => !unit || index !== unitIndex).join(''),
     unit,
     testVoltage: condition?.[2][0] === 'v' ? Number(condition[1]) : null,
   };

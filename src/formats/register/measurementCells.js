@@ -15,11 +15,11 @@ const COMPARATORS = { '<': '<', '≤': '<', '>': '>', '≥': '>' };
 
 const removeComparator = text => text.replace(COMPARATOR_PATTERN, '');
 
-/** Returns the stored spelling of one result, which is null for Not Tested. */
-export function parseResult(text, column) {
-  if (isNoValue(text)) {
-    return null;
-  }
+const parseBoundedLimit = (text, column) =>
+  parseLimit(removeComparator(text), column);
+
+/** Returns the stored spelling of one result. */
+function parseResult(text, column) {
   const { key: kind } = column;
   const isPolarity = kind === 'polarity';
   const quantity =
@@ -38,24 +38,11 @@ export function parseResult(text, column) {
   return getResultWords(kind)[status];
 }
 
-/** A column repeats a few texts many times, so each is parsed only once. */
-function createListReader(column, parseValue) {
-  if (!column) {
-    return () => [null];
-  }
-  const valuesByCell = new Map();
-  return function readList(cells) {
-    const cell = cells[column.index];
-    if (!valuesByCell.has(cell)) {
-      valuesByCell.set(
-        cell,
-        splitRepeatedValues(readCellText(cell)).map(text =>
-          isNoValue(text) ? null : parseValue(text, column),
-        ),
-      );
-    }
-    return valuesByCell.get(cell);
-  };
+/** Parses each of a cell's repeated values. An unmapped column reads as blank. */
+function readList(cells, column, parseValue) {
+  return splitRepeatedValues(readCellText(cells[column?.index])).map(text =>
+    isNoValue(text) ? null : parseValue(text, column),
+  );
 }
 
 /** Of several columns for one kind, a Pass beside a reading only restates it. */
@@ -72,56 +59,74 @@ function selectForReading(values, index) {
   return values[values.length === 1 ? 0 : index];
 }
 
-function createKindReader(kind, columns) {
+function selectKindColumns(kind, columns) {
   const findColumn = key => columns.find(column => column.key === key);
   const resultColumns = columns.filter(column => column.key === kind);
-  const [firstColumn] = resultColumns;
+  const resultUnit = resultColumns.find(({ unit }) => unit)?.unit ?? null;
   const limitColumn = findColumn(getLimitKey(kind));
-  const isInsulation = kind === 'insulation';
-
-  const resultReaders = resultColumns.map(column =>
-    createListReader(column, parseResult),
-  );
-  // A limit whose header gives no unit is in the unit of its result.
-  const readLimits = createListReader(
-    limitColumn && {
+  return {
+    kind,
+    resultColumns,
+    // A limit whose header gives no unit is in the unit of its result.
+    limitColumn: limitColumn && {
       ...limitColumn,
-      unit:
-        limitColumn.unit ??
-        resultColumns.find(({ unit }) => unit)?.unit ??
-        null,
+      unit: limitColumn.unit ?? resultUnit,
     },
-    (text, column) => parseLimit(removeComparator(text), column),
-  );
-  const readVoltages = createListReader(
-    isInsulation && findColumn('testVoltage'),
-    parseVoltage,
-  );
-  const headerVoltage = isInsulation ? firstColumn.testVoltage : null;
+    voltageColumn: kind === 'insulation' ? findColumn('testVoltage') : null,
+  };
+}
 
-  return function readKind(cells) {
-    const results =
-      resultReaders.length === 1
-        ? resultReaders[0](cells)
-        : mergeResults(
-            resultReaders.flatMap(readResults => readResults(cells)),
-          );
-    const limits = readLimits(cells);
-    const voltages = readVoltages(cells);
-    const isAligned = ({ length }) => length === 1 || length === results.length;
-    if (!isAligned(limits) || !isAligned(voltages)) {
-      throw createCellError(
-        readCellText(cells[firstColumn.index]),
-        firstColumn,
-        'one result for each limit and test voltage',
-      );
+function parseKind(cells, { kind, resultColumns, limitColumn, voltageColumn }) {
+  const [firstColumn] = resultColumns;
+  const allResults = resultColumns.flatMap(column =>
+    readList(cells, column, parseResult),
+  );
+  const results =
+    resultColumns.length > 1 ? mergeResults(allResults) : allResults;
+  const limits = readList(cells, limitColumn, parseBoundedLimit);
+  const voltages = readList(cells, voltageColumn, parseVoltage);
+  const isAligned = ({ length }) => length === 1 || length === results.length;
+  if (!isAligned(limits) || !isAligned(voltages)) {
+    throw createCellError(
+      readCellText(cells[firstColumn.index]),
+      firstColumn,
+      'one result for each limit and test voltage',
+    );
+  }
+  const hasOneVoltage =
+    kind === 'insulation' &&
+    resultColumns.every(
+      ({ testVoltage }) =>
+        testVoltage === null || testVoltage === firstColumn.testVoltage,
+    );
+  const headerVoltage = hasOneVoltage ? firstColumn.testVoltage : null;
+  return results.map((result, index) => ({
+    kind,
+    limit: selectForReading(limits, index),
+    result,
+    testVoltage: selectForReading(voltages, index) ?? headerVoltage,
+  }));
+}
+
+/** A register repeats few readings, so rows with equal cells share one parse. */
+function createKindReader(kindColumns) {
+  const { resultColumns, limitColumn, voltageColumn } = kindColumns;
+  const columns = [...resultColumns, limitColumn, voltageColumn].filter(
+    Boolean,
+  );
+  const measurementsByCells = new Map();
+  return function readKind(cells, includeBlanks) {
+    if (
+      !includeBlanks &&
+      !resultColumns.some(({ index }) => readCellText(cells[index]))
+    ) {
+      return [];
     }
-    return results.map((result, index) => ({
-      kind,
-      limit: selectForReading(limits, index),
-      result,
-      testVoltage: selectForReading(voltages, index) ?? headerVoltage,
-    }));
+    const key = columns.map(({ index }) => cells[index]).join('\0');
+    if (!measurementsByCells.has(key)) {
+      measurementsByCells.set(key, parseKind(cells, kindColumns));
+    }
+    return measurementsByCells.get(key);
   };
 }
 
@@ -134,14 +139,9 @@ export function listMappedKinds(mapping) {
  * kind whose cells are blank gives a Not Tested measurement instead of none.
  */
 export function createMeasurementReader(columns) {
-  const readers = listMappedKinds(columns.map(({ key }) => key)).map(kind => ({
-    readKind: createKindReader(kind, columns),
-    resultColumns: columns.filter(({ key }) => key === kind),
-  }));
-  return function readMeasurements(cells, { includeBlanks }) {
-    const hasText = ({ index }) => readCellText(cells[index]) !== '';
-    return readers.flatMap(({ readKind, resultColumns }) =>
-      includeBlanks || resultColumns.some(hasText) ? readKind(cells) : [],
-    );
-  };
+  const readers = listMappedKinds(columns.map(({ key }) => key)).map(kind =>
+    createKindReader(selectKindColumns(kind, columns)),
+  );
+  return (cells, { includeBlanks }) =>
+    readers.flatMap(readKind => readKind(cells, includeBlanks));
 }

@@ -6,8 +6,9 @@ import {
 } from './buildRegister';
 
 const DELIMITERS = [',', ';', '\t'];
-// In characters. It also bounds a record that spans several lines.
-const CHUNK_LENGTH = 65536;
+// In characters. The long chunk bounds a record that spans several lines.
+const CHUNK_LENGTH = 4096;
+const LONG_CHUNK_LENGTH = 65536;
 // Papa's own newline detection takes quadratic time on Hermes.
 const NEWLINE = '\n';
 
@@ -24,10 +25,10 @@ function detectDelimiter(chunk) {
   return DELIMITERS[scores.indexOf(Math.max(...scores))];
 }
 
-function joinChunk(lines, startIndex) {
+function joinChunk(lines, startIndex, minLength) {
   let endIndex = startIndex;
   let chunkLength = 0;
-  while (chunkLength < CHUNK_LENGTH && endIndex < lines.length) {
+  while (chunkLength < minLength && endIndex < lines.length) {
     chunkLength += lines[endIndex].length + NEWLINE.length;
     endIndex += 1;
   }
@@ -57,10 +58,15 @@ function parseLeadingRecords(chunk, delimiter) {
  */
 export function* parseDelimitedText(text) {
   const lines = text.split(/\r\n|\r|\n/);
-  const delimiter = detectDelimiter(joinChunk(lines, 0));
+  const delimiter = detectDelimiter(joinChunk(lines, 0, LONG_CHUNK_LENGTH));
   let lineIndex = 0;
+  const parseChunk = minLength =>
+    parseLeadingRecords(joinChunk(lines, lineIndex, minLength), delimiter);
   while (lineIndex < lines.length) {
-    const records = parseLeadingRecords(joinChunk(lines, lineIndex), delimiter);
+    let records = parseChunk(CHUNK_LENGTH);
+    if (records.length === 0) {
+      records = parseChunk(LONG_CHUNK_LENGTH);
+    }
     const rows = [];
     const unreadableRows = [];
     for (const cells of records) {

@@ -1,6 +1,6 @@
-// An entry is a parsed row: `{ lineNumber, cells, idKey, values, timestamp,
-// hasTime, reference, test, importKey }`. `values` holds its cells by field key.
-// `timestamp` is null without a date; the last three are null without a test.
+// An entry is a parsed row: `{ lineNumber, cells, idKey, details, timestamp,
+// hasTime, isFailure, reference, test, importKey }`. `timestamp` is null without
+// a date, and the last three are null without a test.
 import { getDayEndInstant, getToday } from '../../domain/dates';
 import { createMatchKey } from '../../domain/text';
 import { buildImportedTest } from './buildImportedTest';
@@ -24,6 +24,25 @@ function hasTestEvidence(values, measurements) {
     Object.values(values.visualAnswers).some(answer => answer !== 'na') ||
     measurements.some(({ result }) => result !== null)
   );
+}
+
+/** Selects the values that describe the appliance. A blank one is undefined. */
+function selectDetails(values) {
+  return {
+    customerName: values.customerName,
+    siteName: values.siteName,
+    locationName: values.locationName,
+    applianceId: values.applianceId,
+    oldApplianceId: values.oldApplianceId,
+    description: values.description,
+    make: values.make,
+    model: values.model,
+    serial: values.serial,
+    fuseA: values.fuseA,
+    pricePence: values.pricePence,
+    applianceNotes: values.applianceNotes,
+    testType: values.testType,
+  };
 }
 
 /** Returns `parseRow(row)`, which gives an entry or throws a row error. */
@@ -80,9 +99,10 @@ export function createRowParser({ headers, mapping, isMonthFirst }) {
       lineNumber,
       cells,
       idKey,
-      values,
+      details: selectDetails(values),
       timestamp,
       hasTime: time !== null,
+      isFailure: outcome === 'fail',
       reference:
         test && UUID_PATTERN.test(values.reference ?? '')
           ? values.reference.toLowerCase()

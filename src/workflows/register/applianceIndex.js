@@ -1,5 +1,6 @@
 // An appliance state is `{ stored, planned, storedTests, latestTimestamp }`.
 // `stored` is null for a new appliance, and `planned` is what the import leaves.
+// matchStoredTests adds `unclaimedTestsByDay` as a cache.
 import { readAppliancePages } from '../../database/registerQueries';
 import { groupItems } from '../../domain/collections';
 

@@ -2,7 +2,7 @@
 // test answers for one entry only, so equal tests in one file are all kept.
 import { listTestsByIds } from '../../database/registerQueries';
 import { loadMeasurementsByTestId } from '../../database/testDetails';
-import { toLocalDate } from '../../domain/dates';
+import { groupItems, removeDuplicates } from '../../domain/collections';
 import {
   createResultsKey,
   getTestIdentity,
@@ -10,13 +10,13 @@ import {
 import { listMappedKinds } from '../../formats/register/measurementCells';
 import { processEachItem, processInBatches, scaleProgress } from './progress';
 
-const MILLISECONDS_PER_MINUTE = 60 * 1000;
-const LONGEST_DAY_MILLISECONDS = 25 * 60 * MILLISECONDS_PER_MINUTE;
+const getDayStart = time => new Date(time).setHours(0, 0, 0, 0);
+const getMinuteStart = time => new Date(time).setUTCSeconds(0, 0);
 
-function claimTest(entry, candidates, claimedIds) {
-  entry.storedTest = candidates.find(test => !claimedIds.has(test.id));
-  if (entry.storedTest) {
-    claimedIds.add(entry.storedTest.id);
+function claimTest(entry, test, claimedIds) {
+  if (test) {
+    entry.storedTest = test;
+    claimedIds.add(test.id);
   }
 }
 
@@ -28,7 +28,7 @@ function matchByReference(entries, { database, claimedIds }, reportProgress) {
       const entriesById = new Map(batch.map(entry => [entry.reference, entry]));
       const tests = await listTestsByIds(database, [...entriesById.keys()]);
       tests.forEach(test =>
-        claimTest(entriesById.get(test.id), [test], claimedIds),
+        claimTest(entriesById.get(test.id), test, claimedIds),
       );
     },
   );
@@ -42,9 +42,13 @@ async function matchByImportKey(entries, context, reportProgress) {
     context.applianceIndex.storedStates,
     scaleProgress(reportProgress, 0, 0.5),
     ({ stored, storedTests }) => {
-      for (const test of storedTests.filter(({ importKey }) => importKey)) {
-        const key = createKey(stored.customerId, test.importKey);
-        testsByKey.set(key, [...(testsByKey.get(key) ?? []), test]);
+      for (const test of storedTests) {
+        if (test.importKey && !context.claimedIds.has(test.id)) {
+          const key = createKey(stored.customerId, test.importKey);
+          const equalTests = testsByKey.get(key) ?? [];
+          equalTests.push(test);
+          testsByKey.set(key, equalTests);
+        }
       }
     },
   );
@@ -53,36 +57,26 @@ async function matchByImportKey(entries, context, reportProgress) {
     scaleProgress(reportProgress, 0.5, 1),
     entry => {
       const key = createKey(entry.customerId, entry.importKey);
-      claimTest(entry, testsByKey.get(key) ?? [], context.claimedIds);
+      claimTest(entry, testsByKey.get(key)?.shift(), context.claimedIds);
     },
   );
 }
 
 /** Compares to the minute, or to the day for a row that gives no time. */
-function isSameTime({ timestamp, hasTime }, testedAt) {
-  const storedTimestamp = Date.parse(testedAt);
-  if (hasTime) {
-    return (
-      Math.floor(storedTimestamp / MILLISECONDS_PER_MINUTE) ===
-      Math.floor(timestamp / MILLISECONDS_PER_MINUTE)
-    );
-  }
-  return (
-    Math.abs(storedTimestamp - timestamp) < LONGEST_DAY_MILLISECONDS &&
-    toLocalDate(storedTimestamp) === toLocalDate(timestamp)
-  );
-}
-
 function listSimilarTests(entry, { applianceIndex, claimedIds }) {
-  const state = applianceIndex
-    .getStatesByIdKey(entry.customerId)
-    .get(entry.idKey);
-  const isFailure = entry.values.outcome === 'fail';
-  return (state?.storedTests ?? []).filter(
+  const { customerId, idKey, timestamp, hasTime, isFailure } = entry;
+  const state = applianceIndex.getStatesByIdKey(customerId).get(idKey);
+  if (!state) {
+    return [];
+  }
+  state.unclaimedTestsByDay ??= groupItems(
+    state.storedTests.filter(test => !claimedIds.has(test.id)),
+    test => getDayStart(test.testedAt),
+  );
+  return (state.unclaimedTestsByDay.get(getDayStart(timestamp)) ?? []).filter(
     test =>
-      !claimedIds.has(test.id) &&
       (test.overallStatus === 'fail') === isFailure &&
-      isSameTime(entry, test.testedAt),
+      (!hasTime || getMinuteStart(test.testedAt) === getMinuteStart(timestamp)),
   );
 }
 
@@ -98,7 +92,7 @@ function matchByContent(entries, context, reportProgress) {
       );
       const measurementsByTestId = await loadMeasurementsByTestId(
         context.database,
-        [...new Set(candidateLists.flat().map(test => test.id))],
+        removeDuplicates(candidateLists.flat().map(test => test.id)),
       );
       const createStoredKey = test =>
         createResultsKey(
@@ -107,11 +101,12 @@ function matchByContent(entries, context, reportProgress) {
           ),
         );
       batch.forEach((entry, index) => {
-        const equalTests = candidateLists[index].filter(
+        const equalTest = candidateLists[index].find(
           test =>
+            !context.claimedIds.has(test.id) &&
             createStoredKey(test) === createResultsKey(entry.test.measurements),
         );
-        claimTest(entry, equalTests, context.claimedIds);
+        claimTest(entry, equalTest, context.claimedIds);
       });
     },
   );

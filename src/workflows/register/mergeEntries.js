@@ -4,13 +4,13 @@ import { createMatchKey } from '../../domain/text';
 import { inferTestType } from '../../formats/register/buildImportedTest';
 import { processEachItem } from './progress';
 
-function createState({ customerId, values }, generateUuid) {
+function createState({ customerId, details }, generateUuid) {
   return {
     stored: null,
     planned: {
       id: generateUuid(),
       customerId,
-      applianceId: values.applianceId,
+      applianceId: details.applianceId,
       description: '',
     },
     storedTests: [],
@@ -18,32 +18,28 @@ function createState({ customerId, values }, generateUuid) {
   };
 }
 
-/**
- * Finds an entry's appliance by its stored test, its ID or its previous ID, and
- * files it under that ID, so that the following rows reach the same appliance.
- */
+/** Finds an entry's appliance by its stored test, its ID or its previous ID. */
 function resolveState(entry, { applianceIndex, generateUuid }) {
-  const { idKey, values, storedTest } = entry;
-  const statesByIdKey = applianceIndex.getStatesByIdKey(entry.customerId);
-  const state = storedTest
-    ? applianceIndex.findByUuid(storedTest.applianceUuid)
-    : statesByIdKey.get(idKey) ??
-      statesByIdKey.get(createMatchKey(values.oldApplianceId ?? '')) ??
-      createState(entry, generateUuid);
-  if (
-    state?.planned.customerId === entry.customerId &&
-    !statesByIdKey.has(idKey)
-  ) {
-    statesByIdKey.set(idKey, state);
+  const { idKey, details, storedTest } = entry;
+  if (storedTest) {
+    return applianceIndex.findByUuid(storedTest.applianceUuid);
   }
-  return state;
+  const statesByIdKey = applianceIndex.getStatesByIdKey(entry.customerId);
+  if (!statesByIdKey.has(idKey)) {
+    statesByIdKey.set(
+      idKey,
+      statesByIdKey.get(createMatchKey(details.oldApplianceId ?? '')) ??
+        createState(entry, generateUuid),
+    );
+  }
+  return statesByIdKey.get(idKey);
 }
 
 /** A blank cell keeps an appliance at its site. No column means the chosen site. */
-function resolveSiteId({ customerId, values }, { planned }, context) {
+function resolveSiteId({ customerId, details }, { planned }, context) {
   const { siteIndex, defaultSite, hasSiteColumn } = context;
-  if (values.siteName) {
-    return siteIndex.sites.findOrCreate(values.siteName, customerId).id;
+  if (details.siteName) {
+    return siteIndex.sites.findOrCreate(details.siteName, customerId).id;
   }
   const isSiteChosen = !hasSiteColumn && customerId === defaultSite.customerId;
   return planned.siteId && !isSiteChosen
@@ -51,19 +47,19 @@ function resolveSiteId({ customerId, values }, { planned }, context) {
     : siteIndex.sites.findOrCreate(defaultSite.name, customerId).id;
 }
 
-function resolveLocationId({ values }, { planned }, siteId, { siteIndex }) {
-  if (values.locationName) {
-    return siteIndex.locations.findOrCreate(values.locationName, siteId).id;
+function resolveLocationId({ details }, { planned }, siteId, { siteIndex }) {
+  if (details.locationName) {
+    return siteIndex.locations.findOrCreate(details.locationName, siteId).id;
   }
   return siteId === planned.siteId ? planned.locationId : null;
 }
 
 /** Gives the appliance the row's ID if the row names its present one as old. */
 function resolveApplianceId(entry, state, { applianceIndex }) {
-  const { idKey, values } = entry;
+  const { idKey, details } = entry;
   const { applianceId } = state.planned;
   const oldIdKey =
-    values.oldApplianceId && createMatchKey(values.oldApplianceId);
+    details.oldApplianceId && createMatchKey(details.oldApplianceId);
   const statesByIdKey = applianceIndex.getStatesByIdKey(entry.customerId);
   if (
     oldIdKey &&
@@ -72,16 +68,16 @@ function resolveApplianceId(entry, state, { applianceIndex }) {
     statesByIdKey.get(idKey) === state
   ) {
     statesByIdKey.delete(oldIdKey);
-    return values.applianceId;
+    return details.applianceId;
   }
   return applianceId;
 }
 
 function applyDetails(entry, state, siteId, context) {
-  const { values, timestamp } = entry;
+  const { details, timestamp } = entry;
   const { planned } = state;
   const newTest = entry.storedTest ? null : entry.test;
-  const statedType = values.testType === 'unknown' ? null : values.testType;
+  const statedType = details.testType === 'unknown' ? null : details.testType;
   const isFoundAgain =
     newTest &&
     planned.absenceDate &&
@@ -92,13 +88,13 @@ function applyDetails(entry, state, siteId, context) {
     siteId,
     locationId: resolveLocationId(entry, state, siteId, context),
     applianceId: resolveApplianceId(entry, state, context),
-    description: values.description ?? planned.description,
-    make: values.make ?? planned.make,
-    model: values.model ?? planned.model,
-    serial: values.serial ?? planned.serial,
-    fuseA: values.fuseA ?? planned.fuseA,
-    pricePence: values.pricePence ?? planned.pricePence,
-    notes: values.applianceNotes ?? planned.notes,
+    description: details.description ?? planned.description,
+    make: details.make ?? planned.make,
+    model: details.model ?? planned.model,
+    serial: details.serial ?? planned.serial,
+    fuseA: details.fuseA ?? planned.fuseA,
+    pricePence: details.pricePence ?? planned.pricePence,
+    notes: details.applianceNotes ?? planned.notes,
     testType: statedType ?? newTest?.testType ?? planned.testType,
     absenceReason: isFoundAgain ? null : planned.absenceReason,
     absenceDate: isFoundAgain ? null : planned.absenceDate,
@@ -107,8 +103,8 @@ function applyDetails(entry, state, siteId, context) {
 
 /** Returns the entry's `test` with the fields that say where and when it was. */
 function planTest(entry, state, siteId, { generateUuid, nowTimestamp }) {
-  const { test, values } = entry;
-  if (!values.testType && state.stored) {
+  const { test, details } = entry;
+  if (!details.testType && state.stored) {
     test.testType = inferTestType(test.measurements, state.stored.testType);
   }
   return Object.assign(test, {

@@ -43,7 +43,7 @@ async function assignCustomers(
 ) {
   const customerIds = new Set();
   await processEachItem(entries, reportProgress, entry => {
-    const { customerName } = entry.values;
+    const { customerName } = entry.details;
     entry.customerId = customerName
       ? siteIndex.customers.findOrCreate(customerName).id
       : defaultSite.customerId;
@@ -138,7 +138,8 @@ export async function planImport(runtime, options) {
   const summary = await summarizeChanges(merged, context, createPhase(0.9, 1));
   await reportProgress(1);
 
-  return {
+  // Immer would walk every record of a result that is not already frozen.
+  return Object.freeze({
     fileName: register.fileName,
     stateToken,
     newCustomers: listNewCustomers(siteIndex),
@@ -155,5 +156,5 @@ export async function planImport(runtime, options) {
       summary,
       siteIndex,
     }),
-  };
+  });
 }

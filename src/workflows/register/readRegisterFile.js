@@ -102,7 +102,8 @@ export async function readRegisterFile(
     const readRows = isWorkbook ? readWorkbookRows : readTextRows;
     const table = await readRows(fileSystem, path, reportProgress);
     await reportProgress(1);
-    return { fileName: name, ...buildRegister(table) };
+    // Immer would walk every row of a result that is not already frozen.
+    return Object.freeze({ fileName: name, ...buildRegister(table) });
   } finally {
     await discardPath(services, path.slice(0, path.lastIndexOf('/')));
   }

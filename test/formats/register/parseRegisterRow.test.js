@@ -155,8 +155,8 @@ test.each([
   [{ Price: '£1,250.50' }, { pricePence: 125050 }],
   [{ Price: '4,5' }, { pricePence: 450 }],
   [{ Fuse: '13A' }, { fuseA: 13 }],
-])('reads %j as %j', (cells, expectedValues) => {
-  expect(parseCells(cells).values).toMatchObject(expectedValues);
+])('reads %j as %j', (cells, expectedDetails) => {
+  expect(parseCells(cells).details).toMatchObject(expectedDetails);
 });
 
 describe('malformed rows', () => {

@@ -95,11 +95,12 @@ describe('a file without references', () => {
     ).toMatchObject({ updatedCount: 1, testCount: 0 });
   });
 
-  test('adds a new row under the old ID to the relabelled appliance', async () => {
+  test('gives a relabelled appliance no new test under its old ID', async () => {
     await relabelStoredAppliance();
     await importFile(runtime, [...LINES, 'A1,Fan,2024-05-01,Fail,']);
     expect(await listAppliances(runtime)).toMatchObject([
-      { applianceId: 'B9', latestStatus: 'fail' },
+      { applianceId: 'A1', latestStatus: 'fail' },
+      { applianceId: 'B9', latestStatus: 'pass' },
     ]);
   });
 
