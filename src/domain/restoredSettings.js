@@ -34,6 +34,10 @@ function isInstrument(value) {
   );
 }
 
+function isColumnMapping(value) {
+  return Array.isArray(value) && value.every(allowNull(isText));
+}
+
 // Paired devices and the calendar have no rule: their IDs mean nothing on
 // another phone, so they are never restored.
 const SETTING_RULES = {
@@ -60,7 +64,8 @@ const SETTING_RULES = {
   wifiAddress: isText,
   wifiUserName: isText,
   lastWifiTransferAt: allowNull(isInstant),
-  importMappings: isObject,
+  importMappings: value =>
+    isObject(value) && Object.values(value).every(isColumnMapping),
 };
 
 function selectValidFields(source, rules) {

@@ -93,6 +93,7 @@ test.each([
   [{ instruments: [null] }],
   [{ instruments: [{ ...INSTRUMENT, calibrationDate: '2025-02-31' }] }],
   [{ lastBackupAt: 'yesterday', importMappings: [] }],
+  [{ importMappings: { 'asset|item': 7 } }],
 ])('ignores the invalid input %j', restoredSettings => {
   expect(mergeSettings(restoredSettings)).toEqual(DEFAULT_SETTINGS);
 });
