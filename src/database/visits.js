@@ -111,23 +111,23 @@ export function setAbsenceReason(executor, applianceUuids, absenceReason) {
 }
 
 /**
- * Lists the sites with appliances due by `laterDate`. An appliance that has
- * failed or has no due date counts as due soon.
+ * Lists the sites with appliances due by `laterDate`, most urgent first.
+ * `undatedCount` counts those that are due because they failed or have no date.
  */
 export function listDueSites(executor, { today, soonDate, laterDate }) {
   return executor.execute(
     `SELECT site.id, site.name, customerId, customer.name AS customerName, customer.contact,
-       customer.email, overdueCount, soonCount, laterCount, firstDueDate
+       customer.email, overdueCount, soonCount, laterCount, undatedCount, firstDueDate
      FROM (
        SELECT siteId, min(dueDate) AS firstDueDate, total(dueDate < ?) AS overdueCount,
-         total(dueDate IS NULL OR dueDate BETWEEN ? AND ?) AS soonCount,
-         total(dueDate > ?) AS laterCount
+         total(dueDate BETWEEN ? AND ?) AS soonCount, total(dueDate > ?) AS laterCount,
+         total(dueDate IS NULL) AS undatedCount
        FROM appliance LEFT JOIN applianceStatus ON applianceUuid = id
        WHERE absenceReason IS NOT 'disposed' AND (dueDate IS NULL OR dueDate <= ?)
        GROUP BY siteId)
      JOIN site ON site.id = siteId
      JOIN customer ON customer.id = customerId
-     ORDER BY coalesce(firstDueDate, ?), customer.name COLLATE NOCASE`,
-    [today, today, soonDate, soonDate, laterDate, today],
+     ORDER BY firstDueDate IS NULL, firstDueDate, customer.name COLLATE NOCASE`,
+    [today, today, soonDate, soonDate, laterDate],
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Banner, Button, ChipGroup, Field, Text, TextField } from '..';
+import { useTheme } from '../../context/ColorSchemeProvider';
 import {
   CABLE_AREAS_MM2,
   calculateCableResistance,
@@ -15,6 +16,7 @@ const formatOhms = ohms => (ohms === undefined ? '–' : `${ohms.toFixed(2)} Ω`
 
 /** With `onApply(cable)`, it ends in a button that sets the earth bond limit. */
 export function ResistanceCalculator({ initialCable, onApply }) {
+  const { tw } = useTheme();
   const [areaMm2, setAreaMm2] = useState(initialCable?.areaMm2 ?? 1.25);
   const [lengthText, setLengthText] = useState(
     String(initialCable?.lengthMetres ?? ''),
@@ -41,6 +43,7 @@ export function ResistanceCalculator({ initialCable, onApply }) {
           }))}
           value={areaMm2}
           onChange={setAreaMm2}
+          chipStyle={tw`grow basis-[21%]`}
         />
       </Field>
       <TextField

@@ -9,6 +9,7 @@ export function Chip({
   icon,
   trailingIcon,
   isSelected = false,
+  numberOfLines = 1,
   style,
   ...props
 }) {
@@ -26,7 +27,12 @@ export function Chip({
       {...props}
     >
       {icon ? <Icon name={icon} size={16} color={color} /> : null}
-      <Text variant="medium" color={color} numberOfLines={1} style={tw`shrink`}>
+      <Text
+        variant="medium"
+        color={color}
+        numberOfLines={numberOfLines}
+        style={tw`shrink text-center`}
+      >
         {label}
       </Text>
       {trailingIcon ? (
@@ -53,7 +59,7 @@ export function ChipRow({ children }) {
 }
 
 /** A wrapping set of `{ value, label }` options, of which one is selected. */
-export function ChipGroup({ label, options, value, onChange, children }) {
+export function ChipGroup({ label, options, value, onChange, chipStyle }) {
   const { tw } = useTheme();
   return (
     <View
@@ -69,9 +75,9 @@ export function ChipGroup({ label, options, value, onChange, children }) {
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          style={chipStyle}
         />
       ))}
-      {children}
     </View>
   );
 }

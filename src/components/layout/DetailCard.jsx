@@ -12,7 +12,7 @@ export function DetailCard({ details }) {
         .filter(([, text]) => text)
         .map(([label, text]) => (
           <View key={label} style={tw`flex-row gap-4`}>
-            <Text color="textSecondary" style={tw`max-w-[50%]`}>
+            <Text color="textSecondary" style={tw`max-w-[70%]`}>
               {label}
             </Text>
             <Text style={tw`flex-1 text-right`}>{text}</Text>

@@ -41,7 +41,7 @@ export function OutcomeCard({ status, title, subtitle, footnote }) {
           {subtitle}
         </Text>
         {footnote ? (
-          <Text variant="medium" color="onFill">
+          <Text variant="medium" color="onFill" numberOfLines={2}>
             {footnote}
           </Text>
         ) : null}

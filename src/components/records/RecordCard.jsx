@@ -11,12 +11,13 @@ export function RecordCard({
   caption,
   action,
   onPress,
+  style,
 }) {
   const { tw } = useTheme();
   return (
     <Card
       tone={status === 'fail' ? 'fail' : undefined}
-      style={tw`my-1 flex-row items-center`}
+      style={[tw`mt-1 mb-1 flex-row items-center`, style]}
     >
       <Touchable
         onPress={onPress}

@@ -28,6 +28,8 @@ export function ResultKeys({ editor: { testDraft, updateDraft }, rowIndex }) {
       ))}
       <Chip
         label={pass}
+        // A slip from the comparator keys must not replace a failing reading.
+        disabled={/\d/.test(result)}
         isSelected={result === pass}
         onPress={() => selectResult(pass)}
         style={tw`grow`}

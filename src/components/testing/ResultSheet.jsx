@@ -7,11 +7,7 @@ import {
   setResult,
 } from '../../domain/draft/draftMeasurements';
 import { MEASUREMENT_KINDS } from '../../domain/measurementKinds';
-import {
-  formatLimit,
-  formatResult,
-  getResultWords,
-} from '../../domain/measurements';
+import { formatLimit, getResultWords } from '../../domain/measurements';
 import { listEndpoints } from '../../store/endpoints/lists';
 
 export function ResultSheet({
@@ -51,15 +47,16 @@ export function ResultSheet({
       onClose={onClose}
     >
       {resultLists.map(([title, results]) => (
-        <Section key={title} title={title}>
+        <Section key={title} title={`${title} readings`}>
           <ChipGroup
             label={title}
             options={results.map(result => ({
               value: result,
-              label: formatResult({ kind, result }),
+              label: result,
             }))}
             value={measurement.result}
             onChange={selectResult}
+            chipStyle={tw`min-w-[23%] px-2`}
           />
         </Section>
       ))}

@@ -58,7 +58,7 @@ export function DevicesScreen({ navigation }) {
           <ListRow
             icon="tag"
             title="Labels"
-            subtitle="Barcode, contents and automatic printing"
+            subtitle="Barcode, contents and printing"
             onPress={() => navigation.navigate('LabelSettings')}
           />
           <ListRow

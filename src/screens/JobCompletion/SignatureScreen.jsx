@@ -63,9 +63,12 @@ export function SignatureScreen({ route }) {
         title={joinParts(
           `${formatCount(totals.applianceCount, 'appliance')} tested`,
           `${totals.failedCount} failed`,
-          outstandingCount > 0 && `${outstandingCount} outstanding`,
         )}
-        message={joinParts(site?.name, formatDateRange(signedJob.dateRange))}
+        message={joinParts(
+          site?.name,
+          formatDateRange(signedJob.dateRange),
+          outstandingCount > 0 && `${outstandingCount} not found or not tested`,
+        )}
       />
       <FormField
         form={form}

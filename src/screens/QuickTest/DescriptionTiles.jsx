@@ -17,7 +17,10 @@ export function DescriptionTiles({ testDraft, error }) {
   const { description } = testDraft;
   const tiles = rankedOptions.slice(0, TILE_COUNT).map(({ value }) => value);
   const isOtherSelected = description !== '' && !tiles.includes(description);
-  const tileStyle = tw`min-h-12 min-w-[27%] max-w-full grow rounded-xl px-2`;
+  const tileProps = {
+    numberOfLines: 2,
+    style: tw`min-h-12 max-w-full grow basis-[30%] gap-0.5 rounded-xl px-1`,
+  };
 
   // A known appliance keeps its own description and settings.
   if (testDraft.applianceUuid) {
@@ -38,7 +41,7 @@ export function DescriptionTiles({ testDraft, error }) {
             label={tile}
             isSelected={tile === description}
             onPress={() => chooseDescription(tile)}
-            style={tileStyle}
+            {...tileProps}
           />
         ))}
         <Chip
@@ -46,7 +49,7 @@ export function DescriptionTiles({ testDraft, error }) {
           trailingIcon="chevronDown"
           isSelected={isOtherSelected}
           onPress={picker.open}
-          style={tileStyle}
+          {...tileProps}
         />
       </View>
       {picker.isOpen && (

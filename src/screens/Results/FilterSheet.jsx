@@ -1,4 +1,4 @@
-import { BottomSheet, Button, ChipGroup, Field } from '../../components';
+import { BottomSheet, Button, Field, SegmentedControl } from '../../components';
 import { ScopeFields } from '../../components/records/ScopeFields';
 import { TEST_TYPE_OPTIONS } from '../../domain/measurementKinds';
 import { STATUS_LABELS } from '../../domain/outcome';
@@ -22,7 +22,7 @@ export function FilterSheet({ filter, onChange, onClose }) {
       <ScopeFields filter={filter} onChange={onChange} />
       {CHOICES.map(({ field, label, options }) => (
         <Field key={field} label={label}>
-          <ChipGroup
+          <SegmentedControl
             label={label}
             options={[{ value: '', label: 'Any' }, ...options]}
             value={filter[field] ?? ''}

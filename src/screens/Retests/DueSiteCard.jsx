@@ -18,7 +18,8 @@ export function DueSiteCard({ dueSite }) {
     retestEndpoints.sendReminder,
     'Email not opened',
   );
-  const { overdueCount, soonCount, laterCount, firstDueDate } = dueSite;
+  const { overdueCount, soonCount, laterCount, undatedCount, firstDueDate } =
+    dueSite;
   const actionProps = {
     variant: 'outline',
     isCompact: true,
@@ -59,6 +60,13 @@ export function DueSiteCard({ dueSite }) {
             label={`${laterCount} in ${
               DUE_WINDOW_DAYS + 1
             }–${PLANNING_WINDOW_DAYS} days`}
+          />
+        )}
+        {undatedCount > 0 && (
+          <Badge
+            icon="wrench"
+            tone="neutral"
+            label={`${undatedCount} failed or undated`}
           />
         )}
       </View>

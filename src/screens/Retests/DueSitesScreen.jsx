@@ -16,6 +16,7 @@ const SECTION_TITLES = {
   overdueCount: 'Overdue',
   soonCount: `Next ${DUE_WINDOW_DAYS} days`,
   laterCount: `Next ${PLANNING_WINDOW_DAYS} days`,
+  undatedCount: 'No due date',
 };
 
 /** Puts each site in the section of its most urgent appliances. */

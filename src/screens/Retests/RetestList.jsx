@@ -71,11 +71,17 @@ export function RetestList({ siteId, visitState, appliances, header }) {
     );
   }
 
-  function renderAppliance({ item }) {
+  function renderAppliance({ item, index, section }) {
     const { latestTestedAt, latestTestId, latestStatus, absenceReason } = item;
     return (
       <RecordCard
         record={item}
+        // A room's rows join into one card.
+        style={tw.style(
+          index > 0 && 'mt-0 rounded-t-none border-t-0',
+          index < section.data.length - 1 && 'mb-0 rounded-b-none',
+          'border-border',
+        )}
         subtitle={joinParts(
           formatTestType(item.testType),
           latestTestedAt

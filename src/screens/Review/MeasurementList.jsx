@@ -53,7 +53,8 @@ export function MeasurementList({ measurements }) {
             title={formatRowLabel(measurements, rowIndex)}
             titleVariant="body"
             subtitle={joinParts(
-              `Limit ${formatLimit(measurement)}`,
+              measurement.kind !== 'polarity' &&
+                `Limit ${formatLimit(measurement)}`,
               measurement.testVoltage && `${measurement.testVoltage} V`,
             )}
             accessory={<MeasurementResult measurement={measurement} />}

@@ -80,7 +80,10 @@ function Review({ review }) {
             testRecord.locationName,
             formatTestType(testRecord.testType),
           )}
-          footnote={formatDateTime(testRecord.testedAt)}
+          footnote={joinParts(
+            formatDateTime(testRecord.testedAt),
+            testRecord.repairInfo?.split('\n')[0],
+          )}
         />
         {testRecord.overallStatus === 'fail' && Boolean(appliance.isFailed) && (
           <Button

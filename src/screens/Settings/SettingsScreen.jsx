@@ -81,7 +81,7 @@ export function SettingsScreen({ navigation }) {
               icon="tag"
               tone="purple"
               title="Labels"
-              subtitle="Barcode, contents and automatic printing"
+              subtitle="Barcode, contents and printing"
               onPress={linkTo('LabelSettings')}
             />
             <ListRow

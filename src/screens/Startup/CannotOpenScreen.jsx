@@ -27,10 +27,10 @@ export function CannotOpenScreen() {
         <EmptyState
           icon="database"
           tone="fail"
-          title="Your records could not be opened"
+          title="Plugmark cannot start"
           message={
             userMessage ??
-            'Nothing has been deleted. Check that the phone has free storage and retry, or restore a copy.'
+            'Your records could not be opened. Nothing has been deleted.'
           }
           actions={[
             {
