@@ -74,13 +74,26 @@ export function toggleComparator(result, comparator) {
   return result?.startsWith(comparator) ? digits : comparator + digits;
 }
 
+/** Adds to each row its `occurrenceIndex` among the rows of its kind. */
+export function indexRows(rows) {
+  return rows.map((row, rowIndex) => ({
+    ...row,
+    occurrenceIndex: rows
+      .slice(0, rowIndex)
+      .filter(({ kind }) => kind === row.kind).length,
+  }));
+}
+
+/** Returns the counterpart in `rows` of an indexed row, or null. */
+export function findRow(rows, { kind, occurrenceIndex }) {
+  return rows.filter(row => row.kind === kind)[occurrenceIndex] ?? null;
+}
+
 /** Numbers a repeated kind from its second row: "Earth bond 2". */
 export function formatRowLabel(measurements, rowIndex) {
-  const { kind } = measurements[rowIndex];
-  const { length } = measurements
-    .slice(0, rowIndex + 1)
-    .filter(row => row.kind === kind);
-  return MEASUREMENT_KINDS[kind].label + (length > 1 ? ` ${length}` : '');
+  const { kind, occurrenceIndex } = indexRows(measurements)[rowIndex];
+  const { label } = MEASUREMENT_KINDS[kind];
+  return occurrenceIndex > 0 ? `${label} ${occurrenceIndex + 1}` : label;
 }
 
 export function formatResult({ kind, result }) {

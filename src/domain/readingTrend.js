@@ -1,5 +1,10 @@
 import { MEASUREMENT_KINDS } from './measurementKinds';
-import { evaluateMeasurement, parseReading } from './measurements';
+import {
+  evaluateMeasurement,
+  findRow,
+  indexRows,
+  parseReading,
+} from './measurements';
 
 const WORSENING_FACTOR = 2;
 // A change far from the limit is probe contact or humidity, not a trend.
@@ -8,12 +13,10 @@ const NEAR_MINIMUM_MULTIPLE = 10;
 
 /** Returns the last result of the row at `rowIndex` in `history`, or null. */
 export function findPreviousResult(history, measurements, rowIndex) {
-  const { kind } = measurements[rowIndex];
-  const selectKind = rows => rows.filter(row => row.kind === kind);
-  const occurrenceIndex = selectKind(measurements.slice(0, rowIndex)).length;
+  const row = indexRows(measurements)[rowIndex];
   return (
     history
-      .map(test => selectKind(test.measurements)[occurrenceIndex]?.result)
+      .map(test => findRow(test.measurements, row)?.result)
       .findLast(Boolean) ?? null
   );
 }

@@ -5,6 +5,7 @@ import { TEST_TYPES } from '../measurementKinds';
 import { createMatchKey } from '../text';
 import {
   completeRows,
+  copyResults,
   createMeasurement,
   hasElectricalResults,
 } from './draftMeasurements';
@@ -83,28 +84,51 @@ function isSupersededLimit({ kind }, { limitsEdition }) {
   );
 }
 
-/** The profile applies only to a new appliance that has no readings yet. */
-export function applyDescription(testDraft, description, { testType, rows }) {
-  if (testDraft.applianceUuid || hasElectricalResults(testDraft)) {
-    return { ...testDraft, description };
-  }
-  const describedDraft = {
-    ...testDraft,
-    description,
-    testType,
-    cable: null,
-    setupId: null,
-  };
+/** Replaces the draft's type and rows with blank ones from `profile`. */
+function applyProfile(testDraft, profile) {
+  const { testType, rows } = profile;
+  const typedDraft = { ...testDraft, profile, testType, setupId: null };
   return {
-    ...describedDraft,
+    ...typedDraft,
     measurements: completeRows(testType, rows, kind => ({
       kind,
       isPerformed: false,
     })).map(row =>
       createMeasurement(
-        describedDraft,
+        typedDraft,
         isSupersededLimit(row, testDraft) ? { ...row, limit: null } : row,
       ),
     ),
   };
+}
+
+function isLimitFromProfile(testDraft, { kind, limit }) {
+  return (
+    limit === getDefaultLimit(kind, testDraft) ||
+    testDraft.profile.rows.some(row => row.kind === kind && row.limit === limit)
+  );
+}
+
+/**
+ * Sets the description and, for a new appliance, applies its profile. Results
+ * stay, with a type, cable or limit that the engineer chose for them; a type or
+ * limit that came from the previous description's profile does not.
+ */
+export function applyDescription(testDraft, description, profile) {
+  const describedDraft = { ...testDraft, description };
+  if (testDraft.applianceUuid) {
+    return describedDraft;
+  }
+  if (!hasElectricalResults(testDraft)) {
+    return applyProfile({ ...describedDraft, cable: null }, profile);
+  }
+  if (testDraft.testType !== testDraft.profile?.testType) {
+    return describedDraft;
+  }
+  return copyResults(
+    applyProfile(describedDraft, profile),
+    testDraft.measurements,
+    (sourceRow, row) =>
+      isLimitFromProfile(testDraft, sourceRow) ? row.limit : sourceRow.limit,
+  );
 }

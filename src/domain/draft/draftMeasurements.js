@@ -3,7 +3,14 @@
 import { calculateCableResistance } from '../cableResistance';
 import { getDefaultLimit } from '../limits';
 import { DEFAULT_TEST_VOLTAGE, TEST_TYPES } from '../measurementKinds';
-import { evaluateMeasurement, getResultWords } from '../measurements';
+import {
+  evaluateMeasurement,
+  findRow,
+  getResultWords,
+  indexRows,
+} from '../measurements';
+
+const hasResult = ({ result }) => Boolean(result?.trim());
 
 function getDraftLimit(testDraft, kind) {
   return kind === 'earthBond' && testDraft.cable
@@ -119,6 +126,50 @@ export function addMeasurement(testDraft, kind) {
   };
 }
 
+/**
+ * Applies `getChanges(item, row)` to the nth row of a kind for the nth item of
+ * that kind, adding missing rows.
+ */
+export function updateRowsByKind(testDraft, items, getChanges) {
+  let draft = testDraft;
+  // An added row copies its sibling, so every row is added before any changes.
+  for (const item of indexRows(items)) {
+    if (!findRow(draft.measurements, item)) {
+      draft = addMeasurement(draft, item.kind);
+    }
+  }
+  const matches = indexRows(draft.measurements).map(row => findRow(items, row));
+  return {
+    ...draft,
+    measurements: draft.measurements.map((row, index) =>
+      matches[index] ? { ...row, ...getChanges(matches[index], row) } : row,
+    ),
+  };
+}
+
+/**
+ * Copies the results of `sourceRows` into the draft's own rows, adding only the
+ * rows that a result needs. `selectLimit(sourceRow, row)` gives the limit of
+ * each row that receives a result.
+ */
+export function copyResults(testDraft, sourceRows, selectLimit) {
+  const copiedRows = indexRows(sourceRows).filter(
+    (row, index) =>
+      findRow(testDraft.measurements, row) ||
+      sourceRows
+        .slice(index)
+        .some(other => other.kind === row.kind && hasResult(other)),
+  );
+  return updateRowsByKind(testDraft, copiedRows, (sourceRow, row) => ({
+    result: sourceRow.result,
+    ...(hasResult(sourceRow) && {
+      limit: selectLimit(sourceRow, row),
+      testVoltage: sourceRow.testVoltage,
+      isPerformed: true,
+    }),
+  }));
+}
+
 /** The first row of each of the type's kinds stays; it can be Not Tested. */
 export function isRemovableMeasurement({ testType, measurements }, rowIndex) {
   const { kind } = measurements[rowIndex];
@@ -140,8 +191,11 @@ export function isBlankMeasurement(measurement) {
 }
 
 export function fillBlankResults(testDraft, getResult) {
+  const addsResult = testDraft.measurements.some(
+    row => isBlankMeasurement(row) && getResult(row) !== null,
+  );
   return {
-    ...testDraft,
+    ...(addsResult ? markEditedByHand(testDraft) : testDraft),
     measurements: testDraft.measurements.map(row =>
       isBlankMeasurement(row) ? { ...row, result: getResult(row) } : row,
     ),
@@ -149,10 +203,7 @@ export function fillBlankResults(testDraft, getResult) {
 }
 
 export function applyPresetResults(testDraft) {
-  return fillBlankResults(
-    markEditedByHand(testDraft),
-    ({ kind }) => getResultWords(kind).pass,
-  );
+  return fillBlankResults(testDraft, ({ kind }) => getResultWords(kind).pass);
 }
 
 export function markRemainingNotTested(testDraft) {
@@ -160,8 +211,5 @@ export function markRemainingNotTested(testDraft) {
 }
 
 export function hasElectricalResults({ measurements, statedFailure }) {
-  return (
-    statedFailure !== null ||
-    measurements.some(({ result }) => Boolean(result?.trim()))
-  );
+  return statedFailure !== null || measurements.some(hasResult);
 }

@@ -1,7 +1,7 @@
 // `history` is the appliance's tests before the draft's time, oldest first.
 import { findFuseError, findPriceError } from '../applianceDetails';
 import { findApplianceIdError } from '../applianceIds';
-import { formatDate } from '../dates';
+import { formatDate, toLocalDate } from '../dates';
 import {
   canResolveFailure,
   findUnresolvedFailure,
@@ -13,9 +13,26 @@ import { computeOutcome } from '../outcome';
 import { isValidRetestPeriod } from '../retestRisk';
 import { countUnansweredQuestions } from '../visualQuestions';
 
+/**
+ * Returns the time at which to store the draft. A date copied from paper has no
+ * true time of day, so a new test follows the appliance's other `tests` that day.
+ */
+export function resolveTestTime({ mode, testedAt }, tests) {
+  if (mode === 'edit' || testedAt === null) {
+    return testedAt;
+  }
+  const lastLaterTest = tests.findLast(
+    test =>
+      test.testedAt > testedAt &&
+      toLocalDate(test.testedAt) === toLocalDate(testedAt),
+  );
+  return lastLaterTest?.testedAt ?? testedAt;
+}
+
 /** Selects from an appliance's whole history the tests that precede the draft. */
 export function selectEarlierTests(testDraft, tests) {
-  const { id, testedAt, sequence = Infinity } = testDraft;
+  const { id, sequence = Infinity } = testDraft;
+  const testedAt = resolveTestTime(testDraft, tests);
   return tests.filter(
     test =>
       test.id !== id &&
@@ -92,9 +109,8 @@ function findEarlierFailureError({ testDraft, outcome, history }) {
 function findRepairError({ testDraft, outcome }) {
   const isExplained =
     testDraft.repairCodes.length > 0 || testDraft.repairInfo.trim() !== '';
-  return outcome.overallStatus === 'fail' &&
-    !isExplained &&
-    !isImported(testDraft)
+  const isImportedFailure = isImported(testDraft) && testDraft.statedFailure;
+  return outcome.overallStatus === 'fail' && !isExplained && !isImportedFailure
     ? 'A failed appliance needs a repair code or a repair note'
     : null;
 }

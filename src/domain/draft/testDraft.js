@@ -1,9 +1,14 @@
-import { formatApplianceDetails } from '../applianceDetails';
+import {
+  formatApplianceDetails,
+  parseApplianceDetails,
+} from '../applianceDetails';
 import { findUnresolvedFailure } from '../failureHistory';
 import { MEASUREMENT_KINDS } from '../measurementKinds';
+import { findRow, indexRows } from '../measurements';
 import {
   changeTestType,
   completeRows,
+  copyResults,
   createMeasurement,
   hasElectricalResults,
 } from './draftMeasurements';
@@ -48,7 +53,7 @@ export function createTestDraft({
     idText: generatedId.applianceId,
     applianceId: generatedId.applianceId,
     locationName,
-    ...formatApplianceDetails({}),
+    ...loadDetails({}),
     visualMode: settings.extendedVisual ? 'extended' : 'basic',
     measurements: [],
     cable: null,
@@ -74,21 +79,49 @@ function createRetestMeasurements(testDraft, history) {
   const lastPass = testsOfType.findLast(
     ({ electricalStatus }) => electricalStatus === 'pass',
   );
-  const failedKinds = findUnresolvedFailure(history)?.kinds ?? [];
+  const rowsToRepeat = findUnresolvedFailure(history)?.rows ?? [];
   const isPerformedKind = kind =>
     !lastPass ||
-    failedKinds.includes(kind) ||
+    rowsToRepeat.some(row => row.kind === kind) ||
     lastPass.measurements.some(row => row.kind === kind && row.result !== null);
 
-  return completeRows(
+  // An imported test may lack a limit or a voltage that an earlier test has.
+  const findLatestValue = (row, field) =>
+    testsOfType
+      .map(test => findRow(test.measurements, row)?.[field])
+      .findLast(Boolean);
+
+  const rows = completeRows(
     testDraft.testType,
     testsOfType.at(-1)?.measurements ?? [],
     kind => ({ kind }),
-  ).map(row =>
+  );
+  return indexRows(rows).map(row =>
     createMeasurement(testDraft, {
-      ...row,
+      kind: row.kind,
+      limit: findLatestValue(row, 'limit'),
+      testVoltage: findLatestValue(row, 'testVoltage'),
       isPerformed: isPerformedKind(row.kind),
     }),
+  );
+}
+
+/** `loadedDetails` keeps the form as it was loaded, for selectChangedDetails. */
+function loadDetails(appliance) {
+  const loadedDetails = formatApplianceDetails(appliance);
+  return { ...loadedDetails, loadedDetails };
+}
+
+/**
+ * Returns the appliance fields that were edited in the draft. Saving only these
+ * keeps an edit or an import that reached the appliance while the draft was open.
+ */
+export function selectChangedDetails(testDraft) {
+  const loadedDetails = parseApplianceDetails(testDraft.loadedDetails);
+  return Object.fromEntries(
+    Object.entries(parseApplianceDetails(testDraft)).filter(
+      ([field, value]) => value !== loadedDetails[field],
+    ),
   );
 }
 
@@ -98,7 +131,7 @@ export function loadAppliance(testDraft, appliance, history) {
     history.findLast(test => test[field])?.[field];
   const retestDraft = {
     ...testDraft,
-    ...formatApplianceDetails(appliance),
+    ...loadDetails(appliance),
     applianceUuid: appliance.id,
     idText: appliance.applianceId,
     applianceId: appliance.applianceId,
@@ -125,7 +158,7 @@ export function loadAppliance(testDraft, appliance, history) {
 export function createEditDraft(testRecord, settings) {
   return {
     ...testRecord,
-    ...formatApplianceDetails({
+    ...loadDetails({
       ...testRecord,
       notes: testRecord.applianceNotes,
     }),
@@ -151,10 +184,7 @@ export function hasDraftResults(testDraft) {
 }
 
 /** An earth limit belongs to one appliance; of any other, the stricter holds. */
-function selectTransferredLimit({ kind, limit }, targetDraft) {
-  const targetRow =
-    targetDraft.measurements.find(row => row.kind === kind) ??
-    createMeasurement(targetDraft, { kind });
+function selectTransferredLimit({ kind, limit }, targetRow) {
   if (kind === 'earthBond' || limit === null) {
     return targetRow.limit;
   }
@@ -163,24 +193,27 @@ function selectTransferredLimit({ kind, limit }, targetDraft) {
   return selectStricter(limit, targetRow.limit);
 }
 
+/** A known appliance keeps its own type; any other takes that of the readings. */
+function transferTestType(sourceDraft, targetDraft) {
+  const hasOwnType = targetDraft.applianceUuid && targetDraft.testType;
+  return hasOwnType || !hasElectricalResults(sourceDraft)
+    ? targetDraft
+    : changeTestType(targetDraft, sourceDraft.testType);
+}
+
 /** Moves results that were entered under the wrong ID to the right appliance. */
 export function transferResults(sourceDraft, targetDraft) {
-  const typedDraft =
-    !sourceDraft.testType || sourceDraft.testType === targetDraft.testType
-      ? targetDraft
-      : changeTestType(targetDraft, sourceDraft.testType);
   return {
-    ...typedDraft,
+    ...copyResults(
+      transferTestType(sourceDraft, targetDraft),
+      sourceDraft.measurements,
+      selectTransferredLimit,
+    ),
     ...Object.fromEntries(
       Object.keys(EMPTY_RESULTS).map(field => [field, sourceDraft[field]]),
     ),
     isEdited: true,
     visualMode: sourceDraft.visualMode,
-    measurements: sourceDraft.testType
-      ? sourceDraft.measurements.map(row => ({
-          ...row,
-          limit: selectTransferredLimit(row, typedDraft),
-        }))
-      : targetDraft.measurements,
+    testedAt: sourceDraft.testedAt,
   };
 }

@@ -2,38 +2,16 @@
 // a kind belongs to the draft's nth row of that kind.
 import { evaluateMeasurement } from '../measurements';
 import {
-  addMeasurement,
   applyCable,
   changeTestType,
-  updateMeasurement,
+  listRowsDroppedByType,
+  updateRowsByKind,
 } from './draftMeasurements';
 
-const isFailedRow = row => evaluateMeasurement(row) === 'fail';
-
-function listRowIndexes({ measurements }, kind) {
-  return measurements.flatMap((row, index) => (row.kind === kind ? index : []));
-}
-
-/** Applies `getChanges(item, row)` to each item's row, adding missing rows. */
-function updateRowsByKind(testDraft, items, getChanges) {
-  const matches = items.map((item, index) => ({
-    item,
-    occurrence: items.slice(0, index).filter(({ kind }) => kind === item.kind)
-      .length,
-  }));
-  let draft = testDraft;
-  // An added row copies its sibling, so every row is added before any changes.
-  for (const { item, occurrence } of matches) {
-    if (occurrence === listRowIndexes(draft, item.kind).length) {
-      draft = addMeasurement(draft, item.kind);
-    }
-  }
-  for (const { item, occurrence } of matches) {
-    const rowIndex = listRowIndexes(draft, item.kind)[occurrence];
-    const changes = getChanges(item, draft.measurements[rowIndex]);
-    draft = updateMeasurement(draft, rowIndex, changes);
-  }
-  return draft;
+/** The tester applies its own limits, so any result may be what it failed. */
+function isFailedRow({ statedFailure }, row) {
+  const status = evaluateMeasurement(row);
+  return status === 'fail' || (status === 'pass' && statedFailure !== null);
 }
 
 /** Undoes the limits of the draft's custom setup, except those edited since. */
@@ -63,8 +41,20 @@ function updateUnfailedRows(testDraft, changes) {
   return {
     ...testDraft,
     measurements: testDraft.measurements.map(row =>
-      isFailedRow(row) ? row : { ...row, ...changes },
+      isFailedRow(testDraft, row) ? row : { ...row, ...changes },
     ),
+  };
+}
+
+/** A setup changes the type without a confirmation, so it drops no failing row. */
+function changeSetupType(testDraft, testType) {
+  const typedDraft = changeTestType(testDraft, testType);
+  const failedRows = listRowsDroppedByType(testDraft, testType).filter(row =>
+    isFailedRow(testDraft, row),
+  );
+  return {
+    ...typedDraft,
+    measurements: [...typedDraft.measurements, ...failedRows],
   };
 }
 
@@ -77,7 +67,7 @@ export function applySetup(testDraft, setup) {
   const typedDraft =
     setup.testType === testDraft.testType
       ? ownDraft
-      : changeTestType(ownDraft, setup.testType);
+      : changeSetupType(ownDraft, setup.testType);
   const preparedDraft = updateRowsByKind(
     updateUnfailedRows(typedDraft, { result: '', isPerformed: false }),
     setup.steps,
@@ -95,7 +85,10 @@ export function applyReadings(testDraft, readings) {
   return updateRowsByKind(testDraft, readings, ({ result }) => ({ result }));
 }
 
-/** The source is manual if a failing result from outside the run remains. */
+/**
+ * If a failing result from outside the run remains, the source is manual and an
+ * earlier stated failure stands.
+ */
 export function applyCompletedRun(testDraft, { readings, isFailedByTester }) {
   const completedDraft = applyReadings(
     updateUnfailedRows(testDraft, { result: null }),
@@ -104,9 +97,11 @@ export function applyCompletedRun(testDraft, { readings, isFailedByTester }) {
   const resultCount = completedDraft.measurements.filter(
     ({ result }) => result !== null,
   ).length;
+  const hasEarlierResults = resultCount > readings.length;
+  const earlierFailure = hasEarlierResults ? testDraft.statedFailure : null;
   return {
     ...completedDraft,
-    source: resultCount === readings.length ? 'tester' : 'manual',
-    statedFailure: isFailedByTester ? 'tester' : null,
+    source: hasEarlierResults ? 'manual' : 'tester',
+    statedFailure: isFailedByTester ? 'tester' : earlierFailure,
   };
 }
