@@ -4,7 +4,7 @@ const MAX_PART_LENGTH = 30;
 export function buildFileName(parts, extension) {
   const safeParts = parts
     .map(part =>
-      [...(part ?? '').replace(/[^\p{L}\p{N}]+/gu, '-')]
+      [...(part ?? '').replace(/[^\p{L}\p{M}\p{N}]+/gu, '-')]
         .slice(0, MAX_PART_LENGTH)
         .join('')
         .replace(/^-|-$/g, ''),

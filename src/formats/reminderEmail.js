@@ -11,6 +11,7 @@ export function formatReminderEmail(dueSite, { business, engineerName }) {
       `Due in ${DUE_WINDOW_DAYS + 1} to ${PLANNING_WINDOW_DAYS} days`,
       dueSite.laterCount,
     ],
+    ['Failed or without a retest date', dueSite.undatedCount],
   ]
     .filter(([, count]) => count > 0)
     .map(([label, count]) => `${label}: ${formatCount(count, 'appliance')}`);

@@ -42,9 +42,10 @@ function listResultSentences({ measurements }) {
     .map(formatMeasurementSpeech);
 }
 
+/** Names the rows that a run will fill, given a draft from applySetup. */
 export function formatSetupSpeech({ testType, measurements }) {
   const kinds = measurements
-    .filter(({ result }) => result !== null)
+    .filter(({ isPerformed, result }) => isPerformed && result === '')
     .map(formatKindSpeech);
   return `${[`${TEST_TYPE_WORDS[testType]} test`, ...kinds].join('. ')}.`;
 }
