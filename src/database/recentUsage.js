@@ -45,7 +45,10 @@ export function findLastRetestPeriods(executor, siteId) {
   );
 }
 
-/** Returns the location of the site's last test on `localDate`, or null. */
+/**
+ * Returns the location of the site's last test on `localDate`; null without one,
+ * or if that location has since been renamed or deleted.
+ */
 export async function findLastLocationName(executor, siteId, localDate) {
   const { sql, parameters } = buildDateCondition({
     startDate: localDate,
@@ -53,9 +56,11 @@ export async function findLastLocationName(executor, siteId, localDate) {
   });
   const row = await selectFirstRow(
     executor,
-    `SELECT locationName FROM testRecord WHERE siteId = ? AND ${sql}
+    `SELECT (SELECT name FROM location
+       WHERE siteId = testRecord.siteId AND name = locationName COLLATE NOCASE) AS name
+     FROM testRecord WHERE siteId = ? AND ${sql}
      ORDER BY testedAt DESC, sequence DESC LIMIT 1`,
     [siteId, ...parameters],
   );
-  return row?.locationName ?? null;
+  return row?.name ?? null;
 }

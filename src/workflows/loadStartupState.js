@@ -35,6 +35,18 @@ async function selectResumableDraft(database, testDraft) {
   return isUnsaved ? testDraft : null;
 }
 
+/** Text that is not JSON must not keep the records from opening. */
+async function readStoredDrafts(services) {
+  try {
+    return await readStoredValue(services, 'testDrafts');
+  } catch (error) {
+    if (error instanceof SyntaxError) {
+      return null;
+    }
+    throw error;
+  }
+}
+
 /** Opens the database and returns the stored state that still agrees with it. */
 export async function loadStartupState(runtime) {
   const { database, services } = runtime;
@@ -47,7 +59,7 @@ export async function loadStartupState(runtime) {
   if (!(await hasSite(database, settings.currentSiteId))) {
     settings.currentSiteId = null;
   }
-  const storedDrafts = await readStoredValue(services, 'testDrafts');
+  const storedDrafts = await readStoredDrafts(services);
   return {
     settings,
     testDrafts: {

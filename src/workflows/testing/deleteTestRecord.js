@@ -4,7 +4,12 @@ import {
   updateAppliance,
 } from '../../database/appliances';
 import { refreshApplianceStatuses } from '../../database/applianceStatuses';
-import { setDescriptionProfile } from '../../database/descriptionProfiles';
+import {
+  findDescriptionProfile,
+  setDescriptionProfile,
+} from '../../database/descriptionProfiles';
+import { listLocations } from '../../database/locations';
+import { findSite } from '../../database/sites';
 import { deleteTestRow, findTestRecord } from '../../database/testRecords';
 import { discardDataFiles } from '../storage/dataFiles';
 
@@ -21,22 +26,52 @@ function revertAppliance(
   );
 }
 
+/** Reverts the site and the location together, as far as they still exist. */
+async function revertPlacement(
+  executor,
+  { siteId, locationId },
+  { previousAppliance, savedAppliance },
+) {
+  const hasMovedSince =
+    siteId !== savedAppliance.siteId ||
+    locationId !== savedAppliance.locationId;
+  if (hasMovedSince || !(await findSite(executor, previousAppliance.siteId))) {
+    return { siteId, locationId };
+  }
+  const locations = await listLocations(executor, previousAppliance.siteId);
+  return {
+    siteId: previousAppliance.siteId,
+    locationId: locations.find(({ id }) => id === previousAppliance.locationId)
+      ?.id,
+  };
+}
+
+/** Reverts the profile unless a later save or undo has replaced it. */
+async function revertProfile(
+  executor,
+  { description, previousProfile, savedProfile },
+) {
+  const profile = await findDescriptionProfile(executor, description);
+  if (JSON.stringify(profile) === JSON.stringify(savedProfile)) {
+    await setDescriptionProfile(executor, description, previousProfile);
+  }
+}
+
 async function revertSave(executor, undoData) {
-  const { previousAppliance, savedAppliance, previousProfile } = undoData;
+  const { previousAppliance, savedAppliance, profileChange } = undoData;
   const appliance = await findAppliance(executor, savedAppliance.id);
   if (previousAppliance) {
     if (appliance.latestTestId === previousAppliance.latestTestId) {
-      await updateAppliance(executor, revertAppliance(appliance, undoData));
+      await updateAppliance(executor, {
+        ...revertAppliance(appliance, undoData),
+        ...(await revertPlacement(executor, appliance, undoData)),
+      });
     }
   } else if (appliance.latestTestId === null) {
     await deleteApplianceRow(executor, appliance.id);
   }
-  if (previousProfile) {
-    await setDescriptionProfile(
-      executor,
-      previousProfile.description,
-      previousProfile.profile,
-    );
+  if (profileChange) {
+    await revertProfile(executor, profileChange);
   }
 }
 

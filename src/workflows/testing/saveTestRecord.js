@@ -22,10 +22,13 @@ import { convertDraftToRecord } from '../../domain/draft/convertDraftToRecord';
 import { extractProfile } from '../../domain/draft/descriptionProfiles';
 import {
   listDraftErrors,
+  resolveTestTime,
   selectEarlierTests,
 } from '../../domain/draft/draftValidation';
+import { selectChangedDetails } from '../../domain/draft/testDraft';
 import { computeOutcome } from '../../domain/outcome';
 import { createAttribution } from '../../domain/settings';
+import { isSameText } from '../../domain/text';
 import { UserFacingError } from '../../domain/UserFacingError';
 import { assertApplianceIdIsFree } from '../records/appliances';
 import { findOrCreateLocation } from '../records/locations';
@@ -37,6 +40,19 @@ function assertDraftIsValid(testDraft, earlierTests) {
     throw new UserFacingError(
       `testDraft ${testDraft.id} has an invalid ${error.field}`,
       { userMessage: error.message },
+    );
+  }
+}
+
+/** An ID that was typed but not looked up would save under the previous ID. */
+function assertIdIsCommitted({ idText, applianceId }) {
+  if (!isSameText(idText, applianceId)) {
+    throw new UserFacingError(
+      `idText "${idText}" differs from applianceId "${applianceId}"`,
+      {
+        userMessage:
+          'The appliance ID was changed. Go back to the Appliance step to confirm it.',
+      },
     );
   }
 }
@@ -62,15 +78,16 @@ function buildCorrectedPlacement({
 }) {
   const isLocationCorrected =
     storedAppliance.siteId === storedTest.siteId &&
-    (location?.name ?? null) !== storedTest.locationName;
+    isSameText(storedAppliance.locationName, storedTest.locationName) &&
+    !isSameText(testDraft.locationName, storedTest.locationName);
   return {
     testType: testDraft.testType ?? storedAppliance.testType,
     ...(isLocationCorrected && { locationId: location?.id }),
   };
 }
 
-/** Validates the draft against the stored history and resolves what it names. */
-async function prepareSave(executor, services, testDraft) {
+/** Validates the draft against the stored history and builds its record. */
+async function prepareSave(executor, testDraft) {
   const storedAppliance =
     testDraft.applianceUuid &&
     (await findAppliance(executor, testDraft.applianceUuid));
@@ -80,24 +97,27 @@ async function prepareSave(executor, services, testDraft) {
   const earlierTests = selectEarlierTests(testDraft, history);
   assertDraftIsValid(testDraft, earlierTests);
 
-  const location = await findOrCreateLocation(executor, services, {
-    siteId: testDraft.siteId,
-    name: testDraft.locationName,
-  });
+  const testRecord = convertDraftToRecord(testDraft, getCurrentInstant());
   return {
     storedAppliance,
-    location,
     isLatestTest: history.every(
       test => test.id === testDraft.id || earlierTests.includes(test),
     ),
     testRecord: {
-      ...convertDraftToRecord(testDraft, getCurrentInstant()),
-      locationName: location?.name,
+      ...testRecord,
+      testedAt: resolveTestTime(testRecord, history),
     },
   };
 }
 
-/** Returns what the description remembered before, for undo; null if unchanged. */
+function resolveLocation(executor, services, { siteId, locationName }) {
+  return findOrCreateLocation(executor, services, {
+    siteId,
+    name: locationName,
+  });
+}
+
+/** Returns the description's profile before and after, for undo; null if unchanged. */
 async function updateDescriptionProfile(executor, testDraft) {
   if (
     testDraft.applianceUuid ||
@@ -106,20 +126,26 @@ async function updateDescriptionProfile(executor, testDraft) {
     return null;
   }
   const { description } = testDraft;
-  const profile = await findDescriptionProfile(executor, description);
-  await setDescriptionProfile(executor, description, extractProfile(testDraft));
-  return { description, profile };
+  const previousProfile = await findDescriptionProfile(executor, description);
+  const savedProfile = extractProfile(testDraft);
+  await setDescriptionProfile(executor, description, savedProfile);
+  return { description, previousProfile, savedProfile };
 }
 
 async function insertTest(executor, services, { testDraft, settings }) {
-  const { storedAppliance, location, isLatestTest, testRecord } =
-    await prepareSave(executor, services, testDraft);
+  const { storedAppliance, isLatestTest, testRecord } = await prepareSave(
+    executor,
+    testDraft,
+  );
+  assertIdIsCommitted(testDraft);
+  const location = await resolveLocation(executor, services, testDraft);
   const appliance = {
     id: services.generateUuid(),
     customerId: (await findSite(executor, testDraft.siteId)).customerId,
-    applianceId: testDraft.applianceId,
-    ...storedAppliance,
+    applianceId: testDraft.applianceId.trim(),
     ...parseApplianceDetails(testDraft),
+    ...storedAppliance,
+    ...selectChangedDetails(testDraft),
     ...(isLatestTest && buildPlacement(testDraft, location)),
   };
   if (storedAppliance) {
@@ -133,6 +159,7 @@ async function insertTest(executor, services, { testDraft, settings }) {
       ...testRecord,
       ...createAttribution(settings),
       applianceUuid: appliance.id,
+      locationName: location?.name,
     },
   ]);
   await refreshApplianceStatuses(executor, [appliance.id]);
@@ -140,7 +167,7 @@ async function insertTest(executor, services, { testDraft, settings }) {
   return {
     previousAppliance: storedAppliance,
     savedAppliance: await findAppliance(executor, appliance.id),
-    previousProfile: await updateDescriptionProfile(executor, testDraft),
+    profileChange: await updateDescriptionProfile(executor, testDraft),
   };
 }
 
@@ -164,28 +191,47 @@ export function saveTestRecord(
   });
 }
 
+async function updateTest(executor, services, { testDraft, storedTest }) {
+  const { storedAppliance, isLatestTest, testRecord } = await prepareSave(
+    executor,
+    testDraft,
+  );
+  // An unchanged name may be that of a location since renamed or deleted.
+  const location = isSameText(testDraft.locationName, storedTest.locationName)
+    ? { name: storedTest.locationName }
+    : await resolveLocation(executor, services, testDraft);
+  const applianceId = testDraft.idText.trim();
+  const appliance = {
+    ...storedAppliance,
+    ...selectChangedDetails(testDraft),
+    ...(isLatestTest &&
+      buildCorrectedPlacement({
+        testDraft,
+        storedTest,
+        storedAppliance,
+        location,
+      })),
+    ...(applianceId !== testDraft.applianceId && { applianceId }),
+  };
+  await assertApplianceIdIsFree(executor, appliance);
+  await updateAppliance(executor, appliance);
+  await updateTestRecord(executor, {
+    ...testRecord,
+    locationName: location?.name,
+  });
+  await refreshApplianceStatuses(executor, [appliance.id]);
+}
+
 /** Stores an edit of a test and of its appliance's details in one transaction. */
 export async function saveTestCorrection({ database, services }, testDraft) {
   const storedPhotos = await database.runTransaction(async executor => {
     const storedTest = await findTestRecord(executor, testDraft.id);
-    const { storedAppliance, location, isLatestTest, testRecord } =
-      await prepareSave(executor, services, testDraft);
-    const appliance = {
-      ...storedAppliance,
-      ...parseApplianceDetails(testDraft),
-      ...(isLatestTest &&
-        buildCorrectedPlacement({
-          testDraft,
-          storedTest,
-          storedAppliance,
-          location,
-        })),
-      applianceId: testDraft.idText.trim(),
-    };
-    await assertApplianceIdIsFree(executor, appliance);
-    await updateAppliance(executor, appliance);
-    await updateTestRecord(executor, testRecord);
-    await refreshApplianceStatuses(executor, [appliance.id]);
+    if (!storedTest) {
+      throw new UserFacingError(`testRecord ${testDraft.id} does not exist`, {
+        userMessage: 'This test has been deleted.',
+      });
+    }
+    await updateTest(executor, services, { testDraft, storedTest });
     return storedTest.photos;
   });
   const removedPhotos = storedPhotos.filter(
