@@ -1,7 +1,9 @@
+import { applyDescription } from '../domain/draft/descriptionProfiles';
 import { hasDraftResults } from '../domain/draft/testDraft';
 import { discardUnsavedPhotos } from '../workflows/testing/photos';
 import {
   generateApplianceId,
+  getDescriptionProfile,
   startTestDraft,
 } from '../workflows/testing/startTestDraft';
 import { clearTestDraft, setTestDraft } from './testDraftSlice';
@@ -42,13 +44,18 @@ export const replaceTestDraft =
     return testDraft;
   };
 
-/** Brings the new-test draft's generated ID and visual mode up to date. */
+/** Brings a new-test draft that has no results up to date with the settings. */
 export const refreshTestDraft = () => async (dispatch, getState, runtime) => {
   const { settings, testDrafts } = getState();
   if (!testDrafts.new) {
     return;
   }
   const generatedId = await generateApplianceId(runtime, settings);
+  const profile = await getDescriptionProfile(
+    runtime,
+    testDrafts.new.description,
+  );
+  const { limitsEdition } = settings;
   const visualMode = settings.extendedVisual ? 'extended' : 'basic';
   dispatch(
     transformTestDraft(testDrafts.new, testDraft => {
@@ -59,7 +66,13 @@ export const refreshTestDraft = () => async (dispatch, getState, runtime) => {
       const usesGeneratedId =
         testDraft.idText === testDraft.generatedId.applianceId;
       return {
-        ...testDraft,
+        ...(limitsEdition === testDraft.limitsEdition
+          ? testDraft
+          : applyDescription(
+              { ...testDraft, limitsEdition },
+              testDraft.description,
+              profile,
+            )),
         visualMode,
         generatedId,
         ...(usesGeneratedId && { applianceId, idText: applianceId }),

@@ -1,13 +1,9 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-} from 'react-native-paper';
+import { DefaultTheme as PaperTheme } from 'react-native-paper';
 import { create } from 'twrnc';
-import { COLORS, FONTS } from './tokens';
+import { COLORS } from './tokens';
 
-function createTheme(colorScheme, basePaperTheme, baseNavigationTheme) {
+function createTheme(colorScheme, baseNavigationTheme) {
   const colors = COLORS[colorScheme];
   const { primary, background, card, text, border } = colors;
   return {
@@ -16,15 +12,12 @@ function createTheme(colorScheme, basePaperTheme, baseNavigationTheme) {
     // Each scheme has its own twrnc instance, so `bg-card` needs no dark: variant.
     tw: create({ theme: { extend: { colors } } }),
     paperTheme: {
-      ...basePaperTheme,
-      fonts: configureFonts({ config: { fontFamily: FONTS.regular } }),
+      ...PaperTheme,
+      dark: colorScheme === 'dark',
       colors: {
-        ...basePaperTheme.colors,
-        primary,
-        background,
-        surface: card,
-        onSurface: text,
-        error: colors.fail,
+        ...PaperTheme.colors,
+        primary: colors.indicator,
+        outlineVariant: border,
       },
     },
     navigationTheme: {
@@ -42,6 +35,6 @@ function createTheme(colorScheme, basePaperTheme, baseNavigationTheme) {
 }
 
 export const THEMES = {
-  light: createTheme('light', MD3LightTheme, DefaultTheme),
-  dark: createTheme('dark', MD3DarkTheme, DarkTheme),
+  light: createTheme('light', DefaultTheme),
+  dark: createTheme('dark', DarkTheme),
 };

@@ -8,7 +8,7 @@ const FIXED_COLORS = {
   failFill: '#B91C1C',
   passBar: '#10B981',
   failBorder: '#EF4444',
-  chartLine: '#3B82F6',
+  indicator: '#3B82F6',
   scrim: 'rgba(0, 0, 0, 0.55)',
   // Labels, signatures and the camera look the same in both schemes.
   paper: '#FFFFFF',

@@ -1,24 +1,20 @@
-import { View } from 'react-native';
-import { useTheme } from '../../context/ColorSchemeProvider';
+import { Switch } from 'react-native-paper';
 import { ListRow } from '../layout/ListRow';
 
-/** The whole row is the switch, so that a thumb cannot miss it. */
+/** A tap anywhere on the row toggles it; a screen reader uses the switch itself. */
 export function SwitchRow({ value, onChange, ...props }) {
-  const { tw } = useTheme();
   return (
     <ListRow
-      role="switch"
-      aria-checked={value}
+      role="none"
+      accessible={false}
+      tabIndex={-1}
       onPress={() => onChange(!value)}
       accessory={
-        <View
-          style={tw.style(
-            'w-13 rounded-full p-[3px]',
-            value ? 'items-end bg-primary' : 'bg-inputBorder',
-          )}
-        >
-          <View style={tw`h-6 w-6 rounded-full bg-onFill`} />
-        </View>
+        <Switch
+          aria-label={props.title}
+          value={value}
+          onValueChange={onChange}
+        />
       }
       {...props}
     />

@@ -1,5 +1,5 @@
 import { Children, Fragment } from 'react';
-import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { useTheme } from '../../context/ColorSchemeProvider';
 import { Card } from './Card';
 
@@ -10,7 +10,7 @@ export function ListCard({ children }) {
     <Card>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={child.key}>
-          {index > 0 && <View style={tw`mx-3.5 h-px bg-border`} />}
+          {index > 0 && <Divider bold style={tw`mx-3.5`} />}
           {child}
         </Fragment>
       ))}

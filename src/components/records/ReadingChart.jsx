@@ -63,7 +63,7 @@ function Plot({ points, limit, width }) {
       <Polyline
         points={markers.map(({ x, y }) => `${x},${y}`).join(' ')}
         fill="none"
-        stroke={colors.chartLine}
+        stroke={colors.indicator}
         strokeWidth={2.5}
       />
       {markers.map(({ point, x, y }) => {
@@ -74,7 +74,7 @@ function Plot({ points, limit, width }) {
               cx={x}
               cy={y}
               r={5}
-              fill={isFailed ? colors.failBorder : colors.chartLine}
+              fill={isFailed ? colors.failBorder : colors.indicator}
             />
             <SvgText
               {...labelProps}

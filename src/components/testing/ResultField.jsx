@@ -64,7 +64,7 @@ export function ResultField({
           style={style}
           suffix={
             <Touchable
-              aria-label={`Choose ${label} result`}
+              aria-label={`${unit}, choose ${label} result`}
               onPress={sheet.open}
               style={tw`min-w-11 flex-row items-center justify-end gap-1 self-stretch pr-2`}
             >

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import {
   BottomSheet,
   Button,
@@ -7,7 +7,6 @@ import {
   ListCard,
   ListRow,
 } from '../../components';
-import { useTheme } from '../../context/ColorSchemeProvider';
 import { deviceEndpoints } from '../../store/endpoints/devices';
 import { ConnectionErrorBanner } from './ConnectionErrorBanner';
 import { useDeviceScan } from './useDeviceScan';
@@ -15,7 +14,6 @@ import { useDeviceScan } from './useDeviceScan';
 const STRONG_SIGNAL_DBM = -70;
 
 export function PairingSheet({ deviceKind, onClose }) {
-  const { colors } = useTheme();
   const scan = useDeviceScan(deviceKind);
   const [connectDevice, connection] =
     deviceEndpoints.connectDevice.useMutation();
@@ -47,7 +45,7 @@ export function PairingSheet({ deviceKind, onClose }) {
         subtitle={isConnecting ? 'Connecting…' : signalText}
         accessory={
           isConnecting ? (
-            <ActivityIndicator aria-label="Connecting" color={colors.accent} />
+            <ActivityIndicator aria-label="Connecting" />
           ) : undefined
         }
         disabled={connection.isLoading && !isConnecting}
@@ -81,9 +79,7 @@ export function PairingSheet({ deviceKind, onClose }) {
         <ListRow
           title="Searching…"
           titleVariant="body"
-          accessory={
-            <ActivityIndicator aria-label="Searching" color={colors.accent} />
-          }
+          accessory={<ActivityIndicator aria-label="Searching" />}
         />
       )}
       {!scan.isScanning && !error && scan.devices.length === 0 && (

@@ -27,7 +27,7 @@ export function useStepNavigation(
 
   /** Resolves to whether every step before `endIndex` is valid; shows the first that is not. */
   async function validateSteps(endIndex) {
-    const idResult = stepIndex === 0 ? await commitId() : 'unchanged';
+    const idResult = await commitId();
     // The engineer sees a newly loaded appliance before going on.
     if (idResult === 'switched') {
       return false;

@@ -1,7 +1,7 @@
 import { listDataFilePaths } from '../../database/backupQueries';
 import { formatTime, getCurrentInstant, toLocalDate } from '../../domain/dates';
 import { buildFileName } from '../../formats/fileNames';
-import { createProgressReporter, scaleProgress } from '../register/progress';
+import { createProgressReporter, scaleProgress } from '../progress';
 import {
   allocateOutgoingPath,
   discardPath,

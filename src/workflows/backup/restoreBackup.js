@@ -9,7 +9,7 @@ import { readSchemaVersion } from '../../database/migrateDatabase';
 import { getHighestCertificateNumber } from '../../database/reports';
 import { mergeRestoredSettings } from '../../domain/restoredSettings';
 import { UserFacingError } from '../../domain/UserFacingError';
-import { createProgressReporter, scaleProgress } from '../register/progress';
+import { createProgressReporter, scaleProgress } from '../progress';
 import { discardPath } from '../storage/dataFiles';
 import {
   activateStagedDatabase,

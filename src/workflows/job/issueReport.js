@@ -12,7 +12,7 @@ import {
 } from '../../domain/job/reportContent';
 import { throwIfAborted } from '../../domain/UserFacingError';
 import { renderReport } from '../../formats/report/renderReport';
-import { createProgressReporter, scaleProgress } from '../register/progress';
+import { createProgressReporter, scaleProgress } from '../progress';
 import {
   allocateDataPath,
   discardPath,

@@ -28,7 +28,7 @@ import {
   createProgressReporter,
   processInBatches,
   scaleProgress,
-} from './progress';
+} from '../progress';
 
 export const STALE_PLAN_ERROR_CODE = 'stalePlan';
 

@@ -5,7 +5,7 @@ import {
   listExportFields,
 } from '../../formats/register/formatTestsCsv';
 import { allocateOutgoingPath, discardPath } from '../storage/dataFiles';
-import { createProgressReporter } from './progress';
+import { createProgressReporter } from '../progress';
 
 /**
  * Writes the tests that match `filter`, oldest first, one page at a time. A

@@ -8,7 +8,7 @@ import {
   getTestIdentity,
 } from '../../formats/register/importKeys';
 import { listMappedKinds } from '../../formats/register/measurementCells';
-import { processEachItem, processInBatches, scaleProgress } from './progress';
+import { processEachItem, processInBatches, scaleProgress } from '../progress';
 
 const getDayStart = time => new Date(time).setHours(0, 0, 0, 0);
 const getMinuteStart = time => new Date(time).setUTCSeconds(0, 0);

@@ -2,7 +2,7 @@
 import { toLocalDate } from '../../domain/dates';
 import { createMatchKey } from '../../domain/text';
 import { inferTestType } from '../../formats/register/buildImportedTest';
-import { processEachItem } from './progress';
+import { processEachItem } from '../progress';
 
 function createState({ customerId, details }, generateUuid) {
   return {

@@ -1,4 +1,4 @@
-import { processEachItem } from './progress';
+import { processEachItem } from '../progress';
 
 // A row without a date describes the appliance as it is now.
 const getSortTime = entry => entry.timestamp ?? Number.MAX_SAFE_INTEGER;

@@ -3,7 +3,7 @@ import { classifyDateOrder } from '../../formats/register/dateCells';
 import { createRowParser } from '../../formats/register/parseRegisterRow';
 import { MALFORMED_ROW_ERROR_CODE } from '../../formats/register/rowErrors';
 import { DATE_KEYS } from '../../formats/register/rowValues';
-import { processEachItem, scaleProgress } from './progress';
+import { processEachItem, scaleProgress } from '../progress';
 
 /** Dates are day-first unless more of them prove the opposite. */
 async function detectDateOrder(register, mapping, reportProgress) {

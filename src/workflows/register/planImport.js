@@ -13,7 +13,7 @@ import {
   createProgressReporter,
   processEachItem,
   scaleProgress,
-} from './progress';
+} from '../progress';
 import { loadSiteIndex } from './siteIndex';
 import { summarizeChanges } from './summarizeChanges';
 

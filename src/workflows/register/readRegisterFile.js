@@ -6,7 +6,7 @@ import { buildRegister } from '../../formats/register/buildRegister';
 import { parseDelimitedText } from '../../formats/register/parseDelimitedText';
 import { parseWorkbook } from '../../formats/register/parseWorkbook';
 import { discardPath } from '../storage/dataFiles';
-import { createProgressReporter } from './progress';
+import { createProgressReporter } from '../progress';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const TEXT_LIMIT = { noun: 'file', megabytes: 50 };

@@ -1,7 +1,7 @@
 import { groupItems } from '../../domain/collections';
 import { computeOutcome, getDisplayStatus } from '../../domain/outcome';
 import { createMatchKey } from '../../domain/text';
-import { processEachItem, scaleProgress } from './progress';
+import { processEachItem, scaleProgress } from '../progress';
 
 function createUnpaddedKey(customerId, idKey) {
   return `${customerId} ${idKey.replace(/^0+/, '')}`;

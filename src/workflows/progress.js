@@ -1,4 +1,4 @@
-import { throwIfAborted } from '../../domain/UserFacingError';
+import { throwIfAborted } from '../domain/UserFacingError';
 
 const BATCH_SIZE = 500;
 // A timer costs up to a frame on a phone, so not every batch waits for one.

@@ -1,4 +1,4 @@
-import { createProgressReporter } from '../../../src/workflows/register/progress';
+import { createProgressReporter } from '../../src/workflows/progress';
 
 test('reportProgress lets a timer cancel work that never waits otherwise', async () => {
   const controller = new AbortController();
