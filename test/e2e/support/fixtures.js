@@ -7,9 +7,7 @@ const LIBRARY_NOTICES =
 
 /** Adds `app`, and fails any test during which our code logs an error or warning. */
 export const test = baseTest.extend({
-  expectedConsolePattern: [null, { option: true }],
-
-  async app({ page, expectedConsolePattern }, runTest) {
+  async app({ page }, runTest) {
     const problems = [];
     page.on('pageerror', error => problems.push(error.stack));
     page.on('console', message => {
@@ -18,12 +16,7 @@ export const test = baseTest.extend({
       }
     });
     await runTest(new AppDriver(page));
-    expect(
-      problems.filter(
-        text =>
-          !LIBRARY_NOTICES.test(text) && !expectedConsolePattern?.test(text),
-      ),
-    ).toEqual([]);
+    expect(problems.filter(text => !LIBRARY_NOTICES.test(text))).toEqual([]);
   },
 });
 

@@ -26,9 +26,9 @@ export async function visitNewTest(app, capture) {
   await app.tap('Resistance Calculator', '1.5');
   await app.fillFields({ 'Length (m)': '10' });
   await capture('resistance-sheet');
-  await app.tap('Set earth bond limit', 'Choose Insulation result');
+  await app.tap('Set earth bond limit', /choose Insulation result/);
   await capture('result-sheet');
-  await app.tap('>19.99 MΩ', /^Limit ≤ 0.75/);
+  await app.tap('>19.99', /^Limit ≤ 0.75/);
   await capture('limit-sheet');
   await app.tap('Close');
   await app.fillFields({
