@@ -49,7 +49,9 @@ export function createSqlite({ engine, disk, platform = 'android', onCommit }) {
   const openConnections = new Set();
   const control = {
     statementCount: 0,
+    statementDurationMs: 0,
     shouldFailNextWrite: false,
+    shouldPersistCommits: true,
     /** Leaves on disk only what was committed, as the end of a process does. */
     closeAll: () =>
       Promise.all([...openConnections].map(connection => connection.close())),
@@ -83,17 +85,21 @@ export function createSqlite({ engine, disk, platform = 'android', onCommit }) {
           control.shouldFailNextWrite = false;
           throw new Error('database or disk is full (code 13 SQLITE_FULL)');
         }
-        control.statementCount += 1;
+        const startMs = performance.now();
         const rows = runStatement(
           database,
           ...BINDING_RULES[platform](sql, parameters),
         );
+        control.statementCount += 1;
+        control.statementDurationMs += performance.now() - startMs;
         if (['BEGIN', 'COMMIT', 'ROLLBACK'].includes(sql)) {
           isInTransaction = sql === 'BEGIN';
         }
         if (sql === 'COMMIT') {
           isDirty = true;
-          await onCommit?.(flush);
+          if (control.shouldPersistCommits) {
+            await onCommit?.(flush);
+          }
         }
         return rows;
       },

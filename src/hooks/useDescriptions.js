@@ -1,5 +1,6 @@
 import { removeDuplicates } from '../domain/collections';
 import { isSameText } from '../domain/text';
+import { useQueryData } from './useQueryData';
 import { draftEndpoints } from '../store/endpoints/drafts';
 import { listEndpoints } from '../store/endpoints/lists';
 import { useCommand } from './useCommand';
@@ -8,7 +9,7 @@ import { useListItems } from './useListItems';
 /** Returns picker `options` in list order, and `rankedOptions` with the most used first. */
 export function useDescriptionOptions() {
   const listed = useListItems('description').map(({ value }) => value);
-  const { data: recent = [] } = listEndpoints.listCommonDescriptions.useQuery();
+  const recent = useQueryData(listEndpoints.listCommonDescriptions) ?? [];
   const common = recent.map(
     text => listed.find(value => isSameText(value, text)) ?? text,
   );

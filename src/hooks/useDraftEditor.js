@@ -5,6 +5,11 @@ import { computeOutcome } from '../domain/outcome';
 import { applianceEndpoints } from '../store/endpoints/appliances';
 import { transformTestDraft } from '../store/testDraftThunks';
 
+// `data` would keep the previous appliance's history while the next one loads.
+const CURRENT_DATA_OPTIONS = {
+  selectFromResult: ({ currentData }) => ({ currentData }),
+};
+
 export function useTestDraft(mode) {
   return useSelector(state => state.testDrafts[mode]);
 }
@@ -17,6 +22,7 @@ export function useDraftEditor(testDraft) {
   const dispatch = useDispatch();
   const { currentData } = applianceEndpoints.loadAppliance.useQuery(
     testDraft.applianceUuid ?? skipToken,
+    CURRENT_DATA_OPTIONS,
   );
 
   function updateDraft(update) {

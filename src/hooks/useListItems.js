@@ -1,9 +1,10 @@
+import { useQueryData } from './useQueryData';
 import { listEndpoints } from '../store/endpoints/lists';
 
 const NO_ITEMS = [];
 
 export function useListItems(listType) {
-  return listEndpoints.listItems.useQuery(listType).data ?? NO_ITEMS;
+  return useQueryData(listEndpoints.listItems, listType) ?? NO_ITEMS;
 }
 
 /** Returns a function that formats a repair or charge code with its description. */

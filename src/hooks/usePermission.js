@@ -1,5 +1,6 @@
 import { useNotifications } from '../context/NotificationProvider';
 import { useServices } from '../context/ServicesProvider';
+import { useQueryData } from './useQueryData';
 import { permissionEndpoints } from '../store/endpoints/permissions';
 import { useCommand } from './useCommand';
 
@@ -31,8 +32,10 @@ const EXPLANATIONS = {
 export function usePermission(serviceName) {
   const { system } = useServices();
   const { showDialog } = useNotifications();
-  const { data: knownStatus } =
-    permissionEndpoints.getPermissionStatus.useQuery(serviceName);
+  const knownStatus = useQueryData(
+    permissionEndpoints.getPermissionStatus,
+    serviceName,
+  );
   const requestPermission = useCommand(
     permissionEndpoints.requestPermission,
     'Permission not checked',

@@ -5,6 +5,7 @@ import { useNotifications } from '../context/NotificationProvider';
 import { applyReadings, applySetup } from '../domain/draft/testerRun';
 import { DEFAULT_TEST_VOLTAGE } from '../domain/measurementKinds';
 import { getDefaultSetup } from '../domain/testSetups';
+import { useQueryData } from './useQueryData';
 import { deviceEndpoints } from '../store/endpoints/devices';
 import { useCommand } from './useCommand';
 
@@ -14,7 +15,7 @@ import { useCommand } from './useCommand';
  */
 export function useTesterRun(testDraft) {
   const { run, lastSetup, statuses } = useSelector(state => state.devices);
-  const { data: customSetups = [] } = deviceEndpoints.listTestSetups.useQuery();
+  const customSetups = useQueryData(deviceEndpoints.listTestSetups) ?? [];
   const runTester = useCommand(deviceEndpoints.runTester);
   const stopRun = useCommand(
     deviceEndpoints.stopTester,

@@ -47,18 +47,23 @@ export function createReadFn(readRows) {
   );
 }
 
-/** Defines an infinite query on `readPage(executor, filter, cursor)`. */
+/**
+ * Defines an infinite query on `readPage(executor, filter, cursor)`. Each page
+ * has a `filterKey` that identifies the filter it answers.
+ */
 export function definePagedRead(readPage) {
   return {
-    queryFn: createReadFn((executor, { queryArg, pageParam }) =>
-      readPage(executor, queryArg, pageParam.cursor),
-    ),
+    queryFn: createReadFn(async (executor, { queryArg, pageParam }) => ({
+      ...(await readPage(executor, queryArg, pageParam.cursor)),
+      filterKey: JSON.stringify(queryArg),
+    })),
     infiniteQueryOptions: {
       initialPageParam: { cursor: null },
       getNextPageParam: ({ nextCursor }) =>
         nextCursor && { cursor: nextCursor },
     },
-    providesTags: ['Records'],
+    // usePagedQuery reloads on focus, so there are no tags and no stale entries.
+    keepUnusedDataFor: 0,
   };
 }
 

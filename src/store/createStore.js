@@ -46,6 +46,9 @@ export function createStore(runtime) {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(api.middleware, createPersistMiddleware(runtime.services)),
+    // The default holds a query's result back until the next frame.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
   runtime.testerLink.subscribe(event =>
     store.dispatch(receiveDeviceEvent({ deviceKind: 'tester', event })),

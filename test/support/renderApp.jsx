@@ -46,18 +46,20 @@ export async function renderApp({ settings, services } = {}) {
   return runtime.simulator;
 }
 
+function getControl(name) {
+  return screen.getAllByRole(/^(button|radio|switch|tab)$/, { name }).at(-1);
+}
+
+/** The drawer's animation does not run here, so its items stay hidden. */
+function getMenuItem(name) {
+  return screen.getByText(name, { includeHiddenElements: true });
+}
+
 /** Presses the topmost control with each of these names, in order. */
 export async function pressControls(...names) {
   for (const [index, name] of names.entries()) {
-    // The drawer's animation does not run here, so its items stay hidden.
-    const includeHiddenElements = names[index - 1] === 'Open menu';
     fireEvent.press(
-      screen
-        .getAllByRole(/^(button|radio|switch|tab)$/, {
-          name,
-          includeHiddenElements,
-        })
-        .at(-1),
+      names[index - 1] === 'Open menu' ? getMenuItem(name) : getControl(name),
     );
     await waitUntilSettled();
   }

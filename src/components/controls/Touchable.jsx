@@ -1,38 +1,19 @@
-import { useRef } from 'react';
 import { Pressable } from 'react-native';
 import { useTheme } from '../../context/ColorSchemeProvider';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 
 /**
  * The base of every control. It calls `onPress` without an event, and ignores
  * further presses until a returned promise settles, so a double tap acts once.
  */
-export function Touchable({
-  onPress,
-  disabled,
-
-  style,
-  ...props
-}) {
+export function Touchable({ onPress, disabled, style, ...props }) {
   const { tw } = useTheme();
-  const isPending = useRef(false);
-
-  async function handlePress() {
-    if (isPending.current) {
-      return;
-    }
-    isPending.current = true;
-    try {
-      await onPress();
-    } finally {
-      isPending.current = false;
-    }
-  }
-
+  const runExclusively = useExclusiveAction();
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={handlePress}
+      onPress={() => runExclusively(onPress)}
       style={({ pressed }) => [
         style,
         pressed && tw`opacity-60`,

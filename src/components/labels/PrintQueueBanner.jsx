@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { Banner } from '..';
 import { formatCount } from '../../domain/text';
 import { usePrintLabel } from '../../hooks/usePrintLabel';
+import { useQueryData } from '../../hooks/useQueryData';
 import { labelEndpoints } from '../../store/endpoints/labels';
 
 export function PrintQueueBanner() {
   const navigation = useNavigation();
-  const { data: printJobs = [] } = labelEndpoints.listPrintJobs.useQuery();
+  const printJobs = useQueryData(labelEndpoints.listPrintJobs) ?? [];
   const { printLabel } = usePrintLabel();
 
   return (

@@ -14,7 +14,8 @@ export function CardList({ sections, ...props }) {
   const listProps = {
     keyExtractor: getItemId,
     keyboardShouldPersistTaps: 'handled',
-    initialNumToRender: 11,
+    initialNumToRender: 9,
+    maxToRenderPerBatch: 5,
     windowSize: 5,
     contentContainerStyle: tw.style(COLUMN_CLASSES, 'grow px-4 py-3'),
     ...props,

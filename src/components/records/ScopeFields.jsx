@@ -1,4 +1,5 @@
 import { PickerField } from '..';
+import { useQueryData } from '../../hooks/useQueryData';
 import { customerEndpoints } from '../../store/endpoints/customers';
 import { DateRangeField } from '../forms/DateRangeField';
 import { toSiteOptions } from '../sites/SitePicker';
@@ -8,8 +9,8 @@ export function ScopeFields({
   filter: { customerId, siteId, dateRange },
   onChange,
 }) {
-  const { data: customers = [] } = customerEndpoints.listCustomers.useQuery();
-  const { data: sites = [] } = customerEndpoints.listSites.useQuery();
+  const customers = useQueryData(customerEndpoints.listCustomers) ?? [];
+  const sites = useQueryData(customerEndpoints.listSites) ?? [];
 
   return (
     <>

@@ -1,12 +1,12 @@
 import { PickerField } from '..';
 import { isSameText } from '../../domain/text';
 import { useListItems } from '../../hooks/useListItems';
+import { useQueryData } from '../../hooks/useQueryData';
 import { customerEndpoints } from '../../store/endpoints/customers';
 
 /** Offers the site's locations, then the suggested names. The value is a name. */
 export function LocationField({ siteId, value, onChange }) {
-  const { data: locations = [] } =
-    customerEndpoints.listLocations.useQuery(siteId);
+  const locations = useQueryData(customerEndpoints.listLocations, siteId) ?? [];
   const suggestions = useListItems('location').filter(
     item => !locations.some(({ name }) => isSameText(name, item.value)),
   );

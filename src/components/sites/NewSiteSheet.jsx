@@ -2,13 +2,14 @@ import { useForm } from 'react-hook-form';
 import { FormField, FormSheet } from '..';
 import { useFormCommand } from '../../hooks/useFormCommand';
 import { useListItems } from '../../hooks/useListItems';
+import { useQueryData } from '../../hooks/useQueryData';
 import { customerEndpoints } from '../../store/endpoints/customers';
 import { requireText } from '../forms/formRules';
 import { SuggestionChips } from '../forms/SuggestionChips';
 
 export function NewSiteSheet({ onCreate, onClose }) {
   const form = useForm({ defaultValues: { customerName: '', name: '' } });
-  const { data: customers = [] } = customerEndpoints.listCustomers.useQuery();
+  const customers = useQueryData(customerEndpoints.listCustomers) ?? [];
   const siteNames = useListItems('site').map(({ value }) => value);
   const saveSite = useFormCommand(customerEndpoints.saveSite, { form });
 

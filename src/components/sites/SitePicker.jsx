@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button, PickerSheet } from '..';
+import { useQueryData } from '../../hooks/useQueryData';
 import { customerEndpoints } from '../../store/endpoints/customers';
 import { NewSiteSheet } from './NewSiteSheet';
 
@@ -13,7 +14,7 @@ export function toSiteOptions(sites) {
 
 /** Picks a site, or creates one. With no sites yet it opens on the form. */
 export function SitePicker({ value, onSelect, onClose }) {
-  const { data: sites } = customerEndpoints.listSites.useQuery();
+  const sites = useQueryData(customerEndpoints.listSites);
   const [isCreating, setIsCreating] = useState(false);
 
   if (!sites) {

@@ -8,6 +8,7 @@ import {
 } from '../../domain/draft/draftMeasurements';
 import { MEASUREMENT_KINDS } from '../../domain/measurementKinds';
 import { formatLimit, getResultWords } from '../../domain/measurements';
+import { useQueryData } from '../../hooks/useQueryData';
 import { listEndpoints } from '../../store/endpoints/lists';
 
 export function ResultSheet({
@@ -20,8 +21,8 @@ export function ResultSheet({
   const measurement = testDraft.measurements[rowIndex];
   const { kind } = measurement;
   const words = getResultWords(kind);
-  const { data: recentResults = [] } =
-    listEndpoints.listRecentResults.useQuery(kind);
+  const recentResults =
+    useQueryData(listEndpoints.listRecentResults, kind) ?? [];
   const resultLists = [
     ['Recent', recentResults],
     [

@@ -2,13 +2,14 @@ import { formatTime, getCurrentInstant, getToday } from '../../domain/dates';
 import { formatCount } from '../../domain/text';
 import { buildFileName } from '../../formats/fileNames';
 import { useSite } from '../../hooks/useSite';
+import { useQueryData } from '../../hooks/useQueryData';
 import { resultEndpoints } from '../../store/endpoints/results';
 import { transferEndpoints } from '../../store/endpoints/transfer';
 import { FileDelivery } from './FileDelivery';
 
 export function CsvExport({ filter, onClose }) {
   const site = useSite(filter.siteId);
-  const { data: testCount } = resultEndpoints.countTests.useQuery(filter);
+  const testCount = useQueryData(resultEndpoints.countTests, filter);
   const fileName = buildFileName(
     [
       'Plugmark',

@@ -2,6 +2,7 @@ import { ListCard, ListRow, ProgressDialog, Section } from '..';
 import { formatRelativeDate, formatTime } from '../../domain/dates';
 import { useCommand, useLongCommand } from '../../hooks/useCommand';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useQueryData } from '../../hooks/useQueryData';
 import { transferEndpoints } from '../../store/endpoints/transfer';
 import { RestoreSheet } from './RestoreSheet';
 
@@ -13,7 +14,7 @@ const SNAPSHOT_ROWS = {
 
 export function RestoreOptions() {
   const restoreSheet = useDisclosure();
-  const { data: snapshots = [] } = transferEndpoints.listSnapshots.useQuery();
+  const snapshots = useQueryData(transferEndpoints.listSnapshots) ?? [];
   const pickFile = useCommand(transferEndpoints.pickFile, 'File not opened');
   const [inspectBackup, inspectionTask] = useLongCommand(
     transferEndpoints.inspectBackup,

@@ -14,6 +14,7 @@ import { getDueStatus } from '../../domain/dueDates';
 import { joinParts } from '../../domain/text';
 import { useSite } from '../../hooks/useSite';
 import { useToday } from '../../hooks/useToday';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { applianceEndpoints } from '../../store/endpoints/appliances';
 
 export function AppliancesScreen({ navigation, route }) {
@@ -22,7 +23,7 @@ export function AppliancesScreen({ navigation, route }) {
   const today = useToday();
   const site = useSite(siteId);
   const [searchText, setSearchText] = useState(route.params.searchText ?? '');
-  const appliancesQuery = applianceEndpoints.searchAppliances.useInfiniteQuery({
+  const appliancesQuery = usePagedQuery(applianceEndpoints.searchAppliances, {
     siteId,
     searchText,
   });
@@ -78,13 +79,10 @@ export function AppliancesScreen({ navigation, route }) {
       <QueryView query={appliancesQuery}>
         {({ pages }) => (
           <CardList
+            key={pages[0].filterKey}
             data={pages.flatMap(page => page.appliances)}
             renderItem={renderAppliance}
-            onEndReached={
-              appliancesQuery.hasNextPage
-                ? appliancesQuery.fetchNextPage
-                : undefined
-            }
+            onEndReached={appliancesQuery.loadNextPage}
             ListEmptyComponent={<EmptyState {...emptyState} />}
           />
         )}

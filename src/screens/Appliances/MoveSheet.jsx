@@ -3,6 +3,7 @@ import { BottomSheet, Button, PickerField } from '../../components';
 import { LocationField } from '../../components/sites/LocationField';
 import { toSiteOptions } from '../../components/sites/SitePicker';
 import { useCommand } from '../../hooks/useCommand';
+import { useQueryData } from '../../hooks/useQueryData';
 import { applianceEndpoints } from '../../store/endpoints/appliances';
 import { customerEndpoints } from '../../store/endpoints/customers';
 
@@ -11,7 +12,7 @@ export function MoveSheet({ appliance, onClose }) {
     siteId: appliance.siteId,
     locationName: appliance.locationName ?? '',
   });
-  const { data: sites = [] } = customerEndpoints.listSites.useQuery();
+  const sites = useQueryData(customerEndpoints.listSites) ?? [];
   const moveAppliance = useCommand(
     applianceEndpoints.moveAppliance,
     'Not moved',

@@ -16,6 +16,7 @@ import { formatCount, joinParts } from '../../domain/text';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { useSite } from '../../hooks/useSite';
+import { useQueryData } from '../../hooks/useQueryData';
 import { customerEndpoints } from '../../store/endpoints/customers';
 import { jobEndpoints } from '../../store/endpoints/jobs';
 import { LocationSheet } from './LocationSheet';
@@ -30,9 +31,8 @@ export function LocationsScreen({ navigation, route }) {
   const menu = useDisclosure();
   const locationSheet = useDisclosure();
   const locationsQuery = customerEndpoints.listLocations.useQuery(siteId);
-  const { data: contents } =
-    customerEndpoints.countSiteContents.useQuery(siteId);
-  const { data: reports = [] } = jobEndpoints.listReports.useQuery(siteId);
+  const contents = useQueryData(customerEndpoints.countSiteContents, siteId);
+  const reports = useQueryData(jobEndpoints.listReports, siteId) ?? [];
   const isCurrent = useSetting('currentSiteId') === siteId;
   const updateSettings = useUpdateSettings();
 

@@ -18,6 +18,7 @@ import { formatCount } from '../../domain/text';
 import { useDeleteAction } from '../../hooks/useDeleteAction';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
+import { useQueryData } from '../../hooks/useQueryData';
 import { customerEndpoints } from '../../store/endpoints/customers';
 
 const SEARCH_KEYS = ['name', 'address'];
@@ -28,9 +29,9 @@ export function SitesScreen({ navigation, route }) {
   const { showDialog } = useNotifications();
   const menu = useDisclosure();
   const sitesQuery = customerEndpoints.listSites.useQuery();
-  const customer = customerEndpoints.listCustomers
-    .useQuery()
-    .data?.find(({ id }) => id === customerId);
+  const customer = useQueryData(customerEndpoints.listCustomers)?.find(
+    ({ id }) => id === customerId,
+  );
   const currentSiteId = useSetting('currentSiteId');
   const updateSettings = useUpdateSettings();
   const requestDeletion = useDeleteAction(customerEndpoints.deleteCustomer);

@@ -11,13 +11,14 @@ import { CsvExport } from '../../components/transfer/CsvExport';
 import { useTheme } from '../../context/ColorSchemeProvider';
 import { formatCount } from '../../domain/text';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useQueryData } from '../../hooks/useQueryData';
 import { resultEndpoints } from '../../store/endpoints/results';
 
 export function ExportScreen() {
   const { tw } = useTheme();
   const [filter, setFilter] = useState({});
   const csvExport = useDisclosure();
-  const { data: testCount } = resultEndpoints.countTests.useQuery(filter);
+  const testCount = useQueryData(resultEndpoints.countTests, filter);
 
   return (
     <Screen

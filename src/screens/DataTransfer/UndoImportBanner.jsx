@@ -3,13 +3,14 @@ import { Banner } from '../../components';
 import { useNotifications } from '../../context/NotificationProvider';
 import { formatCount } from '../../domain/text';
 import { useCommand } from '../../hooks/useCommand';
+import { useQueryData } from '../../hooks/useQueryData';
 import { transferEndpoints } from '../../store/endpoints/transfer';
 import { startApp } from '../../store/startupSlice';
 
 export function UndoImportBanner() {
   const dispatch = useDispatch();
   const { confirmAction, showToast } = useNotifications();
-  const { data: summary } = transferEndpoints.findImportToUndo.useQuery();
+  const summary = useQueryData(transferEndpoints.findImportToUndo);
   const undoImport = useCommand(
     transferEndpoints.undoImport,
     'Import not undone',

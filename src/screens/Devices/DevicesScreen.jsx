@@ -10,12 +10,13 @@ import {
 import { useNotifications } from '../../context/NotificationProvider';
 import { formatCount } from '../../domain/text';
 import { useCommand } from '../../hooks/useCommand';
+import { useQueryData } from '../../hooks/useQueryData';
 import { labelEndpoints } from '../../store/endpoints/labels';
 import { DeviceCard } from './DeviceCard';
 
 export function DevicesScreen({ navigation }) {
   const { showToast } = useNotifications();
-  const { data: printJobs = [] } = labelEndpoints.listPrintJobs.useQuery();
+  const printJobs = useQueryData(labelEndpoints.listPrintJobs) ?? [];
   const printSampleLabel = useCommand(
     labelEndpoints.printSampleLabel,
     'Test label not printed',

@@ -55,6 +55,7 @@ function JobList({ job, header }) {
       }
       keyExtractor={({ latestTest }) => latestTest.id}
       renderItem={renderAppliance}
+      initialNumToRender={3}
       ListHeaderComponent={
         <View style={tw`mt-1 mb-2 gap-3`}>
           {header}

@@ -2,11 +2,12 @@ import { Banner, BottomSheet, Button, SelectField } from '../../components';
 import { DateRangeField } from '../../components/forms/DateRangeField';
 import { formatDate, formatDateRange } from '../../domain/dates';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useQueryData } from '../../hooks/useQueryData';
 import { retestEndpoints } from '../../store/endpoints/retests';
 
 export function JobDates({ siteId, dateRange, onChange }) {
   const sheet = useDisclosure();
-  const { data: visit } = retestEndpoints.getVisit.useQuery(siteId);
+  const visit = useQueryData(retestEndpoints.getVisit, siteId);
 
   return (
     <>

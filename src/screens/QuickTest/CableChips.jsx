@@ -3,11 +3,12 @@ import { CableSheet } from '../../components/testing/CableSheet';
 import { formatCable } from '../../domain/cableResistance';
 import { applyCable } from '../../domain/draft/draftMeasurements';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useQueryData } from '../../hooks/useQueryData';
 import { listEndpoints } from '../../store/endpoints/lists';
 
 export function CableChips({ editor }) {
   const calculator = useDisclosure();
-  const { data: recentCables = [] } = listEndpoints.listRecentCables.useQuery();
+  const recentCables = useQueryData(listEndpoints.listRecentCables) ?? [];
   const { cable: selectedCable } = editor.testDraft;
   const cablesByLabel = new Map(
     [...recentCables, selectedCable]

@@ -19,8 +19,8 @@ import {
 } from '../../domain/outcome';
 import { joinParts } from '../../domain/text';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useSaveTest } from '../../hooks/useSaveTest';
-import { useExclusiveAction } from './useExclusiveAction';
 
 const SHEET_FIELDS = ['visual', 'retestPeriods'];
 const FULL_FLOW_FIELDS = ['fuseText', 'priceText'];
@@ -34,7 +34,7 @@ export function useQuickActions({ editor, tester, commitId, onAttention }) {
   const { showToast } = useNotifications();
   const { testDraft, updateDraft, history, outcome } = editor;
   const saveTest = useSaveTest(history);
-  const { isCoolingDown, runExclusively, startCooldown } = useExclusiveAction();
+  const runExclusively = useExclusiveAction();
   const missingInput = useDisclosure();
   const [rejection, setRejection] = useState(null);
   const getLatestDraft = () => store.getState().testDrafts.new;
@@ -84,7 +84,6 @@ export function useQuickActions({ editor, tester, commitId, onAttention }) {
       return;
     }
     const { applianceId, description } = save.testRecord;
-    startCooldown();
     system.vibrate();
     showToast(`${applianceId} saved`, {
       message: joinParts(
@@ -132,10 +131,7 @@ export function useQuickActions({ editor, tester, commitId, onAttention }) {
   // After a discarded run the button stays a run, so a habitual tap passes nothing.
   const usesTester =
     (tester.status === 'connected' || tester.failure !== null) && !hasResults;
-  const canPass =
-    outcome.overallStatus !== 'fail' &&
-    editor.isHistoryLoaded &&
-    !isCoolingDown;
+  const canPass = outcome.overallStatus !== 'fail' && editor.isHistoryLoaded;
   return {
     usesTester,
     canPass,

@@ -3,11 +3,12 @@ import { formatDateRange } from '../../domain/dates';
 import { formatTestType } from '../../domain/measurementKinds';
 import { STATUS_LABELS } from '../../domain/outcome';
 import { useCurrentSite, useSite } from '../../hooks/useSite';
+import { useQueryData } from '../../hooks/useQueryData';
 import { customerEndpoints } from '../../store/endpoints/customers';
 
 /** The active filters, each removable, then the two most used as one-tap shortcuts. */
 export function FilterChips({ filter, onChange, onOpenFilters }) {
-  const { data: customers } = customerEndpoints.listCustomers.useQuery();
+  const customers = useQueryData(customerEndpoints.listCustomers);
   const currentSite = useCurrentSite();
   const labels = {
     customerId:

@@ -11,6 +11,7 @@ import { ScanButton } from '../../components/scanner/ScanButton';
 import { CsvExport } from '../../components/transfer/CsvExport';
 import { useTheme } from '../../context/ColorSchemeProvider';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { resultEndpoints } from '../../store/endpoints/results';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
@@ -35,7 +36,7 @@ export function ResultsScreen({ route }) {
   const [filter, setFilter] = useFilter(route.params?.filter);
   const filterSheet = useDisclosure();
   const csvExport = useDisclosure();
-  const resultsQuery = resultEndpoints.searchTests.useInfiniteQuery(filter);
+  const resultsQuery = usePagedQuery(resultEndpoints.searchTests, filter);
   const hasResults = resultsQuery.data?.pages[0].tests.length > 0;
   const updateFilter = changes => setFilter({ ...filter, ...changes });
   const setSearchText = searchText => updateFilter({ searchText });
@@ -81,12 +82,10 @@ export function ResultsScreen({ route }) {
         {({ pages }) =>
           hasResults ? (
             <ResultList
+              // A new filter starts at the top, with only the first rows rendered.
+              key={pages[0].filterKey}
               pages={pages}
-              onEndReached={
-                resultsQuery.hasNextPage
-                  ? resultsQuery.fetchNextPage
-                  : undefined
-              }
+              onEndReached={resultsQuery.loadNextPage}
             />
           ) : (
             <NoResults filter={filter} onClear={() => setFilter({})} />

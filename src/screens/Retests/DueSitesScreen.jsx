@@ -42,7 +42,7 @@ export function DueSitesScreen() {
           <CardList
             sections={groupByUrgency(dueSites)}
             renderItem={renderSite}
-            initialNumToRender={7}
+            initialNumToRender={5}
             ListEmptyComponent={
               <EmptyState
                 icon="calendarClock"

@@ -6,11 +6,12 @@ import {
   saveTestCorrection,
   saveTestRecord,
 } from '../../workflows/testing/saveTestRecord';
+import { startTestDraft } from '../../workflows/testing/startTestDraft';
 import { api, createQueryFn } from '../api';
 import { addRecentSave, removeRecentSave } from '../recentSavesSlice';
 import { updateSettings } from '../settingsSlice';
-import { clearTestDraft } from '../testDraftSlice';
-import { refreshTestDraft, replaceTestDraft } from '../testDraftThunks';
+import { clearTestDraft, setTestDraft } from '../testDraftSlice';
+import { refreshTestDraft } from '../testDraftThunks';
 
 /** Saves the new-test draft and starts the next one in the same location. */
 async function saveTest(
@@ -26,24 +27,28 @@ async function saveTest(
   const consumedId = isSameText(testRecord.applianceId, generatedId.applianceId)
     ? generatedId
     : null;
-  if (consumedId) {
-    dispatch(
-      updateSettings({
-        nextIdNumber: Math.max(settings.nextIdNumber, consumedId.number + 1),
-      }),
-    );
-  }
+  const nextIdNumber = Math.max(
+    settings.nextIdNumber,
+    consumedId ? consumedId.number + 1 : 0,
+  );
+  // The test is stored, so a failure to start the next must not report otherwise.
+  const nextDraft = await startTestDraft(runtime, {
+    siteId,
+    locationName,
+    description: nextDescription,
+    settings: { ...settings, nextIdNumber },
+  }).catch(() => null);
+
+  // Consecutive dispatches render once.
   const save = { testRecord, undoData, consumedId };
+  dispatch(updateSettings({ nextIdNumber }));
+  dispatch(nextDraft ? setTestDraft(nextDraft) : clearTestDraft('new'));
   if (undoData) {
     dispatch(addRecentSave(save));
   }
   if (settings.voice) {
     runtime.services.speech.speak(formatResultSpeech(testRecord));
   }
-  // The test is stored, so a failure to start the next must not report otherwise.
-  await dispatch(
-    replaceTestDraft({ siteId, locationName, description: nextDescription }),
-  ).catch(() => dispatch(clearTestDraft('new')));
   return save;
 }
 
