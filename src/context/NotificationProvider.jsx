@@ -48,7 +48,8 @@ function createActions(setToast, setDialogs) {
         message,
         tone,
       })),
-    hideToast: () => setToast(null),
+    hideToast: title =>
+      setToast(toast => (toast?.title === title ? null : toast)),
   };
 }
 

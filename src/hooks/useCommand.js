@@ -13,21 +13,24 @@ export function getUserMessage(error) {
 
 /**
  * Returns `runCommand(argument)`, which runs a mutation and resolves to
- * `{ data }` or `{ error }`. With `errorTitle`, a failure also shows a toast.
+ * `{ data }` or `{ error }`. With `errorTitle`, a failure also shows a toast,
+ * unless its code is `handledCode`.
  */
-export function useCommand(endpoint, errorTitle) {
+export function useCommand(
+  endpoint,
+  errorTitle,
+  handledCode = CANCELLED_ERROR_CODE,
+) {
   const dispatch = useDispatch();
-  const { showToast } = useNotifications();
+  const { showToast, hideToast } = useNotifications();
 
   return async function runCommand(argument) {
+    // The error of an earlier attempt must not stay up beside this one's result.
+    hideToast(errorTitle);
     const result = await dispatch(
       endpoint.initiate(argument, { track: false }),
     );
-    if (
-      errorTitle &&
-      result.error &&
-      result.error.code !== CANCELLED_ERROR_CODE
-    ) {
+    if (errorTitle && result.error && result.error.code !== handledCode) {
       showToast(errorTitle, {
         tone: 'fail',
         message: getUserMessage(result.error),

@@ -1,11 +1,9 @@
-import { useNotifications } from '../context/NotificationProvider';
 import { DUPLICATE_ERROR_CODE } from '../workflows/records/assertUniqueName';
-import { getUserMessage, useCommand } from './useCommand';
+import { useCommand } from './useCommand';
 
 /** Like useCommand, but shows a duplicate beside the form's `uniqueField`. */
 export function useFormCommand(endpoint, { form, uniqueField = 'name' }) {
-  const { showToast } = useNotifications();
-  const runCommand = useCommand(endpoint);
+  const runCommand = useCommand(endpoint, 'Not saved', DUPLICATE_ERROR_CODE);
 
   return async function runFormCommand(argument) {
     const result = await runCommand(argument);
@@ -15,11 +13,6 @@ export function useFormCommand(endpoint, { form, uniqueField = 'name' }) {
         { message: result.error.userMessage },
         { shouldFocus: true },
       );
-    } else if (result.error) {
-      showToast('Not saved', {
-        tone: 'fail',
-        message: getUserMessage(result.error),
-      });
     }
     return result;
   };

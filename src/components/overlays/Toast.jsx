@@ -34,7 +34,7 @@ export function Toast({ title, message, tone, onHide }) {
       duration,
       easing: Easing.linear,
     });
-    const timeoutId = setTimeout(onHide, duration);
+    const timeoutId = setTimeout(() => onHide(title), duration);
     return () => clearTimeout(timeoutId);
   }, [title, message, tone, onHide, remainingFraction]);
 

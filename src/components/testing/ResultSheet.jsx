@@ -57,7 +57,7 @@ export function ResultSheet({
             }))}
             value={measurement.result}
             onChange={selectResult}
-            chipStyle={tw`min-w-[23%] px-2`}
+            chipStyle={tw`min-w-[22.8%] px-1.5`}
           />
         </Section>
       ))}

@@ -94,7 +94,9 @@ const STATEMENTS = [
     CHECK (overallStatus = 'fail' OR
       (visualStatus IS 'pass' AND electricalStatus <> 'fail' AND statedFailure IS NULL))
   )`,
-  'CREATE INDEX testByDate ON testRecord (testedAt)',
+  // The trailing columns let a filter skip rows without reading them.
+  `CREATE INDEX testByDate ON testRecord
+    (testedAt, sequence, overallStatus, electricalStatus, testType)`,
   'CREATE INDEX testBySite ON testRecord (siteId, testedAt)',
   'CREATE INDEX testByAppliance ON testRecord (applianceUuid, testedAt)',
   'CREATE INDEX testBySaveTime ON testRecord (savedAt)',

@@ -20,11 +20,7 @@ import { getDueStatus } from '../../domain/dueDates';
 import { formatTestType } from '../../domain/measurementKinds';
 import { getDisplayStatus } from '../../domain/outcome';
 import { listReadingSeries } from '../../domain/readingTrend';
-import {
-  formatApplianceTitle,
-  formatCount,
-  joinParts,
-} from '../../domain/text';
+import { formatCount, formatDescription, joinParts } from '../../domain/text';
 import { createRetestTarget, useStartTest } from '../../hooks/useStartTest';
 import { useToday } from '../../hooks/useToday';
 import { applianceEndpoints } from '../../store/endpoints/appliances';
@@ -60,19 +56,19 @@ function ApplianceOverview({ appliance, history }) {
       <ScrollContent>
         <Card>
           <ListRow
-            title={formatApplianceTitle(appliance)}
+            icon="plug"
+            title={appliance.applianceId}
             titleVariant="heading"
-            subtitle={joinParts(
-              appliance.customerName,
-              appliance.siteName,
-              appliance.locationName,
-            )}
+            subtitle={formatDescription(appliance.description)}
             accessory={<StatusBadge status={getDueStatus(appliance, today)} />}
             style={tw`py-3.5`}
           />
         </Card>
         <DetailCard
           details={{
+            Customer: appliance.customerName,
+            Site: appliance.siteName,
+            Location: appliance.locationName,
             'Visual due': formatDueDate(appliance.visualDueDate),
             'Electrical due': formatDueDate(appliance.electricalDueDate),
           }}

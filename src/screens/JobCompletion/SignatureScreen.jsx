@@ -83,7 +83,7 @@ export function SignatureScreen({ route }) {
         error={ink.fieldState.error?.message}
       >
         <View
-          style={tw`h-56 overflow-hidden rounded-2xl border border-inputBorder bg-paper`}
+          style={tw`aspect-[1.7] overflow-hidden rounded-2xl border border-inputBorder bg-paper`}
         >
           <SignaturePad
             ref={padRef}

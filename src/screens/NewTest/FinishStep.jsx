@@ -24,15 +24,20 @@ import {
 } from '../../domain/text';
 import { RepairFields } from './RepairFields';
 
+/** The notice turns from a warning into an error once Save has been tried. */
+const getMissingRepairTone = errors => (errors.repair ? 'fail' : 'warning');
+
 export function FinishStep({ editor, errors, photos }) {
   const { testDraft, updateDraft, outcome, history } = editor;
   const testedAt = testDraft.testedAt ?? getCurrentInstant();
   const notTestedCount = testDraft.measurements.filter(
     ({ result }) => result === null,
   ).length;
-  const earlierFailure = listDraftErrors(testDraft, history).find(
+  const draftErrors = listDraftErrors(testDraft, history);
+  const earlierFailure = draftErrors.find(
     ({ field }) => field === 'earlierFailure',
   );
+  const missingRepair = draftErrors.find(({ field }) => field === 'repair');
 
   function changeDate(localDate) {
     // A new test dated today takes the time at which it is saved.
@@ -65,7 +70,17 @@ export function FinishStep({ editor, errors, photos }) {
           <RetestPeriodFields editor={editor} error={errors.retestPeriods} />
         </Section>
       )}
-      <RepairFields editor={editor} error={errors.repair} />
+      {outcome.overallStatus === 'fail' && (
+        <Banner
+          tone={missingRepair ? getMissingRepairTone(errors) : 'accent'}
+          icon="wrench"
+          message={
+            missingRepair?.message ??
+            'Label it as failed, and keep it out of use until it passes a retest'
+          }
+        />
+      )}
+      <RepairFields editor={editor} />
       <Section title="Photos">
         {testDraft.photos.length > 0 && (
           <PhotoThumbnails

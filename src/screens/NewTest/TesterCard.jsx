@@ -7,7 +7,6 @@ import { hasElectricalResults } from '../../domain/draft/draftMeasurements';
 import { applySetup } from '../../domain/draft/testerRun';
 import { TEST_TYPES } from '../../domain/measurementKinds';
 import { getDefaultSetup } from '../../domain/testSetups';
-import { joinParts } from '../../domain/text';
 import { useDisclosure } from '../../hooks/useDisclosure';
 
 const STATUS_TEXTS = {
@@ -65,10 +64,9 @@ export function TesterCard({
             color={status === 'connected' ? 'pass' : 'textSecondary'}
           />
           <Text variant="secondary" style={tw`flex-1`}>
-            {joinParts(
-              STATUS_TEXTS[status],
-              testDraft.source === 'tester' && 'readings received',
-            )}
+            {testDraft.source === 'tester'
+              ? 'Tester readings received'
+              : STATUS_TEXTS[status]}
           </Text>
           <Chip
             label={`Setup: ${setup?.name ?? 'none'}`}

@@ -49,7 +49,7 @@ export function OutcomeButtons({ testDraft, actions }) {
         label={actions.usesTester ? 'Run and save' : 'Pass'}
         detail={
           actions.usesTester
-            ? 'Visual passed, readings from the tester'
+            ? 'Confirms the visual check'
             : describePassedChecks(testDraft)
         }
         disabled={isCoolingDown || !actions.canPass}

@@ -18,7 +18,7 @@ import {
   VisitProgressBar,
 } from '../../components/sites/VisitProgressBar';
 import { useTheme } from '../../context/ColorSchemeProvider';
-import { formatRelativeDate } from '../../domain/dates';
+import { formatDate, getToday } from '../../domain/dates';
 import { joinParts } from '../../domain/text';
 import { VISIT_SCOPE_LABELS } from '../../domain/visits';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -56,14 +56,17 @@ function VisitLists({ siteId, visit, appliances }) {
       />
       <View style={tw`flex-row items-center gap-4`}>
         <View style={tw`flex-1 gap-1.5`}>
-          <Text variant="secondary">{formatVisitProgress(progress)}</Text>
+          <Text variant="secondary">
+            {joinParts(
+              formatVisitProgress(progress),
+              visit.startDate < getToday() &&
+                `since ${formatDate(visit.startDate)}`,
+            )}
+          </Text>
           <VisitProgressBar progress={progress} />
         </View>
         <Chip
-          label={joinParts(
-            VISIT_SCOPE_LABELS[visit.scope],
-            formatRelativeDate(visit.startDate),
-          )}
+          label={VISIT_SCOPE_LABELS[visit.scope]}
           trailingIcon="chevronDown"
           onPress={visitSheet.open}
           style={tw`max-w-[62%]`}
@@ -120,7 +123,7 @@ function SiteRetests({ site }) {
           />
           <ScanButton
             Control={Button}
-            label="Scan next appliance"
+            label="Scan next"
             onScan={scannedId =>
               startTest('QuickTest', { scannedId, closesAfterSave: true })
             }

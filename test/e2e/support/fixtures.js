@@ -3,7 +3,7 @@ import { AppDriver } from './AppDriver';
 
 // Logged by libraries about their own code.
 const LIBRARY_NOTICES =
-  /pointerEvents is deprecated|"shadow\*" style props|Reduced motion setting/;
+  /pointerEvents is deprecated|"shadow\*" style props|Reduced motion setting|useNativeDriver/;
 
 /** Adds `app`, and fails any test during which our code logs an error or warning. */
 export const test = baseTest.extend({
