@@ -3,7 +3,7 @@ import { createContext, useContext, useMemo, useState } from 'react';
 const ActionsContext = createContext(null);
 const StateContext = createContext(null);
 
-function createActions(setToast, setDialogs) {
+function createActions(setToast, setDialogs, setOverlayCount) {
   /** Resolves to the chosen action's `value`, or null when dismissed. */
   function showDialog({ title, message, actions }) {
     return new Promise(resolve => {
@@ -38,7 +38,14 @@ function createActions(setToast, setDialogs) {
     return (await showDialog({ title, message, actions })) === true;
   }
 
+  /** Counts a sheet or dialog as open until the returned function is called. */
+  function registerOverlay() {
+    setOverlayCount(count => count + 1);
+    return () => setOverlayCount(count => count - 1);
+  }
+
   return {
+    registerOverlay,
     showDialog,
     confirmAction,
     showToast: (title, { message, tone = 'pass' } = {}) =>
@@ -57,11 +64,17 @@ function createActions(setToast, setDialogs) {
 export function NotificationProvider({ children }) {
   const [toast, setToast] = useState(null);
   const [dialogs, setDialogs] = useState([]);
-  const actions = useMemo(() => createActions(setToast, setDialogs), []);
+  const [overlayCount, setOverlayCount] = useState(0);
+  const actions = useMemo(
+    () => createActions(setToast, setDialogs, setOverlayCount),
+    [],
+  );
 
   return (
     <ActionsContext value={actions}>
-      <StateContext value={{ toast, dialog: dialogs[0] }}>
+      <StateContext
+        value={{ toast, dialog: dialogs[0], hasOverlay: overlayCount > 0 }}
+      >
         {children}
       </StateContext>
     </ActionsContext>

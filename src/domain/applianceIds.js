@@ -1,4 +1,4 @@
-export const MAX_APPLIANCE_ID_LENGTH = 50;
+const MAX_APPLIANCE_ID_LENGTH = 50;
 export const MAX_ID_PREFIX_LENGTH = 20;
 export const MAX_ID_DIGITS = 9;
 

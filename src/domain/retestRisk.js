@@ -1,4 +1,4 @@
-export const MIN_RETEST_MONTHS = 1;
+const MIN_RETEST_MONTHS = 1;
 export const MAX_RETEST_MONTHS = 60;
 
 export const ENVIRONMENTS = {

@@ -4,7 +4,7 @@
 // limit, else the default.
 import { TEST_TYPES } from './measurementKinds';
 
-export const MAX_SEQUENCE_NAME_LENGTH = 60;
+const MAX_SEQUENCE_NAME_LENGTH = 60;
 
 /** A default setup is not stored, so its `id` is null. */
 export function getDefaultSetup(testType) {

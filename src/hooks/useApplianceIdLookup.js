@@ -1,4 +1,8 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'react-redux';
 import { findApplianceIdError } from '../domain/applianceIds';
@@ -27,12 +31,14 @@ function hasTypedDetails({
  * resolves to 'unchanged' (the same appliance), 'switched' or 'cancelled'.
  */
 export function useApplianceIdLookup({
+  id: displayedDraftId,
   mode,
   idText,
   applianceId: committedId,
 }) {
   const store = useStore();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const scannedId = useRoute().params?.scannedId;
   const { askForTarget, askToKeepResults } = useIdConflictDialogs();
   const lookUpId = useCommand(
@@ -119,7 +125,7 @@ export function useApplianceIdLookup({
     return applyTarget(target, applianceId);
   }
 
-  function commitId(text) {
+  async function commitId(text) {
     // An edit's ID relabels its appliance; it never selects another.
     if (mode === 'edit') {
       return 'unchanged';
@@ -127,16 +133,18 @@ export function useApplianceIdLookup({
     if (text !== undefined) {
       setFields({ idText: text });
     }
-    return resolveId({ canAsk: true });
+    const result = await resolveId({ canAsk: true });
+    // A lookup that was already running may have switched the appliance meanwhile.
+    return getDraft()?.id === displayedDraftId ? result : 'switched';
   }
 
   const resolveSilently = useEffectEvent(() => resolveId({ canAsk: false }));
   useEffect(() => {
-    if (mode === 'new' && idText.trim() !== committedId) {
+    if (isFocused && mode === 'new' && idText.trim() !== committedId) {
       const timeoutId = setTimeout(() => resolveSilently(), TYPING_PAUSE_MS);
       return () => clearTimeout(timeoutId);
     }
-  }, [mode, idText, committedId]);
+  }, [isFocused, mode, idText, committedId]);
 
   const consumeScannedId = useEffectEvent(() => {
     navigation.setParams({ scannedId: undefined });

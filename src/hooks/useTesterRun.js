@@ -1,11 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useNotifications } from '../context/NotificationProvider';
 import { applyReadings, applySetup } from '../domain/draft/testerRun';
 import { DEFAULT_TEST_VOLTAGE } from '../domain/measurementKinds';
 import { getDefaultSetup } from '../domain/testSetups';
 import { useQueryData } from './useQueryData';
+import { clearLastSetup } from '../store/devicesSlice';
 import { deviceEndpoints } from '../store/endpoints/devices';
 import { useCommand } from './useCommand';
 
@@ -22,6 +23,7 @@ export function useTesterRun(testDraft) {
     'Press Stop on the tester',
   );
   const [failure, setFailure] = useState(null);
+  const dispatch = useDispatch();
   const { confirmAction } = useNotifications();
 
   // Leaving would hide a live test, so the back gesture stops it instead.
@@ -58,8 +60,14 @@ export function useTesterRun(testDraft) {
     return testedDraft;
   }
 
+  function switchToManual() {
+    setFailure(null);
+    dispatch(clearLastSetup());
+  }
+
   return {
     run,
+    switchToManual,
     lastSetup,
     customSetups,
     startRun,

@@ -7,6 +7,8 @@ import { DETAIL_SCREENS } from './detailScreens';
 import { MainDrawer } from './MainDrawer';
 
 const Stack = createNativeStackNavigator();
+// From iOS 26 a back swipe can start anywhere, such as in a signature.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 /** Reopens an interrupted test or edit above Home. */
 function createInitialState({ testDrafts }) {
@@ -29,7 +31,7 @@ export function RootNavigator() {
       initialState={initialState}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Main" component={MainDrawer} />
         {Object.entries(DETAIL_SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

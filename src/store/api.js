@@ -14,6 +14,8 @@ export const ALL_TAGS = [
 export const api = createApi({
   baseQuery: fakeBaseQuery(),
   tagTypes: ALL_TAGS,
+  // The default waits for every pending mutation, such as a Bluetooth connection.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 

@@ -31,6 +31,9 @@ export const devicesSlice = createSlice({
         run.isStopRequested = true;
       }
     },
+    clearLastSetup(devices) {
+      devices.lastSetup = null;
+    },
     endRun(devices, { payload: lastSetup }) {
       devices.run = null;
       devices.lastSetup = lastSetup;
@@ -38,5 +41,10 @@ export const devicesSlice = createSlice({
   },
 });
 
-export const { receiveDeviceEvent, startRun, requestStop, endRun } =
-  devicesSlice.actions;
+export const {
+  receiveDeviceEvent,
+  startRun,
+  requestStop,
+  clearLastSetup,
+  endRun,
+} = devicesSlice.actions;

@@ -18,6 +18,20 @@ test('a blank result blocks the next step', async ({ app }) => {
   await app.expectText('Enter every result, or mark it Not Tested');
 });
 
+test('typing into a tapped row replaces its result and keeps every digit', async ({
+  app,
+  page,
+}) => {
+  await startElectricalTest(app);
+  await app.fillFields({
+    'Substitute leakage result': '0.2',
+    'Earth bond result': '0.05',
+  });
+  await app.getField('Substitute leakage result').click();
+  await page.keyboard.type('1.25', { delay: 50 });
+  await expect(app.getField('Substitute leakage result')).toHaveValue('1.25');
+});
+
 test('the comparator key bounds a typed reading', async ({ app }) => {
   await startElectricalTest(app);
   await app.fillFields({ 'Earth bond result': '0.05' });
@@ -97,6 +111,8 @@ test('a failed write keeps the form, and saving again stores one test', async ({
   await app.expectText('Test not saved');
   await app.expectNoText('A0001 saved');
   await app.tap('Save');
+  await app.expectText('A0001 saved');
+  expect(await app.getText('Test not saved').count()).toBe(0);
   await returnHome(app);
   await expect(app.getControl('1 Tested')).toBeVisible();
 });

@@ -85,6 +85,20 @@ test('a failing run saves nothing and continues in the full flow', async ({
   await app.expectNoText('K2 saved');
 });
 
+test('a tester that drops out between appliances does not turn Run into Pass', async ({
+  app,
+  page,
+}) => {
+  await pairDevice(app, 'tester');
+  await app.tap('Quick Test', 'Kettle', /^Run and save/);
+  await app.expectText('A0001 saved');
+  await page.evaluate(() => window.simulator.bluetooth.dropConnections());
+  await app.expectText('The tester is not connected');
+  await expect(app.getControl(PASS_BUTTON)).toBeHidden();
+  await app.tap('Test by hand instead');
+  await expect(app.getControl(PASS_BUTTON)).toBeVisible();
+});
+
 test('a double tap saves once', async ({ app }) => {
   await app.tap('Quick Test', 'Kettle');
   await app.getControl(PASS_BUTTON).dblclick({ delay: 80 });

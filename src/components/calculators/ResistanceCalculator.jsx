@@ -50,7 +50,7 @@ export function ResistanceCalculator({ initialCable, onApply }) {
         label="Length (m)"
         inputMode="decimal"
         variant="reading"
-        selectTextOnFocus
+        selectsAllOnFocus
         value={lengthText}
         onChangeText={setLengthText}
         error={

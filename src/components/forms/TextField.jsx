@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useTheme } from '../../context/ColorSchemeProvider';
 import { TEXT_STYLES } from '../../theme/textStyles';
+import { RevealFieldContext } from '../layout/FieldScrollView';
 import { Field, getOutlineClasses } from './Field';
+import { useSelectAll } from './useSelectAll';
 
 const MAX_LINE_LENGTH = 200;
 const MAX_NOTE_LENGTH = 2000;
@@ -10,6 +12,7 @@ const MAX_NOTE_LENGTH = 2000;
 /** `prefix` and `suffix` sit inside the outline, and `action` beside it. */
 export function TextField({
   label,
+  value,
   error,
   hint,
   prefix,
@@ -17,18 +20,43 @@ export function TextField({
   action,
   variant = 'input',
   multiline = false,
+  selectsAllOnFocus = false,
+  onChangeText,
   onFocus,
   onBlur,
   style,
   ...props
 }) {
   const { tw, colors, colorScheme } = useTheme();
+  const revealField = useContext(RevealFieldContext);
+  const outlineRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
+  const { selectionProps, selectAll, releaseSelection } = useSelectAll();
+
+  function handleFocus() {
+    setIsFocused(true);
+    selectAll(selectsAllOnFocus && value);
+    revealField?.(outlineRef.current);
+    onFocus?.();
+  }
+
+  function handleBlur() {
+    setIsFocused(false);
+    releaseSelection();
+    revealField?.(null);
+    onBlur?.();
+  }
+
+  function handleChangeText(text) {
+    releaseSelection();
+    onChangeText(text);
+  }
 
   return (
     <Field label={label} error={error} hint={hint} style={style}>
       <View style={tw`flex-row gap-2`}>
         <View
+          ref={outlineRef}
           style={tw.style(
             'flex-1',
             getOutlineClasses({ hasError: Boolean(error), isFocused }),
@@ -37,19 +65,19 @@ export function TextField({
           {prefix}
           <TextInput
             aria-label={label}
+            value={value}
             multiline={multiline}
-            maxLength={multiline ? MAX_NOTE_LENGTH : MAX_LINE_LENGTH}
+            // An imported value may be longer than can be typed, and must not be cut.
+            maxLength={Math.max(
+              value.length,
+              multiline ? MAX_NOTE_LENGTH : MAX_LINE_LENGTH,
+            )}
             maxFontSizeMultiplier={1.5}
             keyboardAppearance={colorScheme}
             placeholderTextColor={colors.textSecondary}
-            onFocus={() => {
-              setIsFocused(true);
-              onFocus?.();
-            }}
-            onBlur={() => {
-              setIsFocused(false);
-              onBlur?.();
-            }}
+            onChangeText={handleChangeText}
+            onFocus={handleFocus}
+            onBlur={handleBlur}
             style={[
               TEXT_STYLES[variant],
               tw.style(
@@ -58,6 +86,7 @@ export function TextField({
                 Boolean(suffix) && 'pr-0',
               ),
             ]}
+            {...selectionProps}
             {...props}
           />
           {suffix}

@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ColorSchemeProvider';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { COLUMN_CLASSES } from './ScrollContent';
 
 /** A header, a body, and a `footer` row that stays above the keyboard. */
@@ -13,11 +14,7 @@ export function Screen({ header, footer, children }) {
   const bottomInset = hasTabBar ? 0 : insets.bottom;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={tw`flex-1 bg-background`}
-    >
+    <KeyboardAvoider bottomInset={bottomInset} style={tw`flex-1 bg-background`}>
       {header ?? <View style={{ height: insets.top }} />}
       <View style={tw`flex-1`}>{children}</View>
       <View
@@ -32,6 +29,6 @@ export function Screen({ header, footer, children }) {
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }

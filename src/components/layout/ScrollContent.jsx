@@ -1,5 +1,5 @@
-import { ScrollView } from 'react-native';
 import { useTheme } from '../../context/ColorSchemeProvider';
+import { FieldScrollView } from './FieldScrollView';
 
 /** Keeps content at a readable width on a tablet. */
 export const COLUMN_CLASSES = 'w-full max-w-[680px] self-center';
@@ -7,8 +7,7 @@ export const COLUMN_CLASSES = 'w-full max-w-[680px] self-center';
 export function ScrollContent(props) {
   const { tw } = useTheme();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FieldScrollView
       contentContainerStyle={tw.style(COLUMN_CLASSES, 'grow gap-3 p-4')}
       {...props}
     />

@@ -1,10 +1,12 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ColorSchemeProvider';
 import { IconButton } from '../controls/IconButton';
 import { EnterView } from '../display/EnterView';
 import { IconTile } from '../display/IconTile';
 import { Text } from '../display/Text';
+import { FieldScrollView } from '../layout/FieldScrollView';
+import { KeyboardAvoider } from '../layout/KeyboardAvoider';
 import { COLUMN_CLASSES } from '../layout/ScrollContent';
 import { Backdrop } from './Backdrop';
 import { Overlay } from './Overlay';
@@ -25,9 +27,8 @@ export function BottomSheet({
 
   return (
     <Overlay onClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
+      <KeyboardAvoider
+        bottomInset={insets.bottom}
         style={[tw`flex-1 justify-end`, { paddingTop: insets.top + 24 }]}
       >
         <Backdrop onPress={onClose} />
@@ -64,16 +65,13 @@ export function BottomSheet({
           {hasOwnScroll ? (
             children
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={tw`gap-3 px-4 pt-1 pb-3`}
-            >
+            <FieldScrollView contentContainerStyle={tw`gap-3 px-4 pt-1 pb-3`}>
               {children}
-            </ScrollView>
+            </FieldScrollView>
           )}
           {footer && <View style={tw`gap-3 px-4 pt-1 pb-3`}>{footer}</View>}
         </EnterView>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </Overlay>
   );
 }

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useTheme } from '../../context/ColorSchemeProvider';
 import {
@@ -12,13 +13,22 @@ import { Toast } from './Toast';
 /** Layers sheets and dialogs over `children`, and the toast over them all. */
 export function NotificationHost({ children }) {
   const { tw } = useTheme();
-  const { toast, dialog } = useNotificationState();
+  const { toast, dialog, hasOverlay } = useNotificationState();
   const { hideToast } = useNotifications();
 
   return (
     <>
       <Portal.Host>
-        {children}
+        <View
+          accessibilityElementsHidden={hasOverlay}
+          importantForAccessibility={
+            hasOverlay ? 'no-hide-descendants' : 'auto'
+          }
+          collapsable={false}
+          style={tw`flex-1`}
+        >
+          {children}
+        </View>
         {dialog && (
           <DialogFrame title={dialog.title} onClose={dialog.close}>
             <Text color="textSecondary" style={tw`mb-2 leading-[22px]`}>

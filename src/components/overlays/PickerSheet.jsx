@@ -16,7 +16,7 @@ const MAX_UNSEARCHED_OPTION_COUNT = 8;
  * Picks one of `options`: `{ value, label, subtitle }`. `clearLabel` adds a row
  * that selects null. With `allowsFreeText`, the search text can be the value.
  */
-export function PickerSheet({
+function OptionList({
   options,
   value,
   allowsFreeText = false,
@@ -24,7 +24,6 @@ export function PickerSheet({
   emptyMessage = 'Nothing to choose from.',
   onSelect,
   onClose,
-  ...props
 }) {
   const { tw } = useTheme();
   const [searchText, setSearchText] = useState('');
@@ -62,7 +61,7 @@ export function PickerSheet({
   }
 
   return (
-    <BottomSheet hasOwnScroll onClose={onClose} {...props}>
+    <>
       {hasSearch && (
         <SearchField
           placeholder={allowsFreeText ? 'Search or type a new one' : 'Search'}
@@ -91,6 +90,19 @@ export function PickerSheet({
         style={hasSearch && tw`h-96`}
         contentContainerStyle={tw`px-2 pb-3`}
       />
+    </>
+  );
+}
+
+export function PickerSheet({ title, footer, ...props }) {
+  return (
+    <BottomSheet
+      hasOwnScroll
+      title={title}
+      footer={footer}
+      onClose={props.onClose}
+    >
+      <OptionList {...props} />
     </BottomSheet>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Button, TextField } from '..';
 import { useSetting } from '../../hooks/useSettings';
 import { CODE_INPUT_PROPS } from '../forms/formRules';
@@ -11,14 +12,21 @@ export function ApplianceIdField({
 }) {
   const isNewTest = testDraft.mode === 'new';
   const autoFocusId = useSetting('autoFocusId');
+  const [submitCount, setSubmitCount] = useState(0);
+
+  async function submitId() {
+    await onCommit();
+    setSubmitCount(count => count + 1);
+  }
 
   return (
     <TextField
       // A keyboard-mode scanner types over the selection and ends with Return.
-      key={autoFocusId ? testDraft.id : undefined}
+      // Mounting the field again readies it for the next scan.
+      key={autoFocusId ? `${testDraft.id}-${submitCount}` : undefined}
       autoFocus={autoFocusId && isNewTest}
-      selectTextOnFocus
-      onSubmitEditing={() => onCommit()}
+      selectsAllOnFocus
+      onSubmitEditing={submitId}
       label="Appliance ID"
       variant="reading"
       returnKeyType="done"

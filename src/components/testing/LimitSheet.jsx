@@ -19,20 +19,44 @@ import {
   TEST_VOLTAGES,
 } from '../../domain/measurementKinds';
 import { parseDecimal } from '../../domain/numbers';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { CableSheet } from './CableSheet';
 
 const VOLTAGE_OPTIONS = TEST_VOLTAGES.map(value => ({
   value,
   label: `${value} V`,
 }));
 
-export function LimitSheet({ editor, rowIndex, label, onClose }) {
-  const { kind, limit, testVoltage } = editor.testDraft.measurements[rowIndex];
-  const { unit } = MEASUREMENT_KINDS[kind];
-  const calculator = useDisclosure();
+function TypedLimitField({ limit, unit, onSelect }) {
   const [limitText, setLimitText] = useState(String(limit ?? ''));
   const typedLimit = parseDecimal(limitText);
+  return (
+    <TextField
+      label={`Other limit (${unit})`}
+      inputMode="decimal"
+      selectsAllOnFocus
+      value={limitText}
+      onChangeText={setLimitText}
+      onSubmitEditing={() => typedLimit && onSelect(typedLimit)}
+      error={limitText !== '' && !typedLimit && 'Enter a number above 0'}
+      action={
+        <Button
+          label="Set limit"
+          disabled={!typedLimit}
+          onPress={() => onSelect(typedLimit)}
+        />
+      }
+    />
+  );
+}
+
+export function LimitSheet({
+  editor,
+  rowIndex,
+  label,
+  onOpenCalculator,
+  onClose,
+}) {
+  const { kind, limit, testVoltage } = editor.testDraft.measurements[rowIndex];
+  const { unit } = MEASUREMENT_KINDS[kind];
 
   function selectLimit(nextLimit) {
     onClose();
@@ -41,9 +65,6 @@ export function LimitSheet({ editor, rowIndex, label, onClose }) {
     }
   }
 
-  if (calculator.isOpen) {
-    return <CableSheet editor={editor} onClose={onClose} />;
-  }
   return (
     <BottomSheet title={`${label} limit`} onClose={onClose}>
       <ListCard>
@@ -64,7 +85,7 @@ export function LimitSheet({ editor, rowIndex, label, onClose }) {
           <ListRow
             title="Calculate from the cable"
             titleVariant="body"
-            onPress={calculator.open}
+            onPress={onOpenCalculator}
           />
         )}
       </ListCard>
@@ -85,22 +106,7 @@ export function LimitSheet({ editor, rowIndex, label, onClose }) {
           />
         </Field>
       )}
-      <TextField
-        label={`Other limit (${unit})`}
-        inputMode="decimal"
-        selectTextOnFocus
-        value={limitText}
-        onChangeText={setLimitText}
-        onSubmitEditing={() => typedLimit && selectLimit(typedLimit)}
-        error={limitText !== '' && !typedLimit && 'Enter a number above 0'}
-        action={
-          <Button
-            label="Set limit"
-            disabled={!typedLimit}
-            onPress={() => selectLimit(typedLimit)}
-          />
-        }
-      />
+      <TypedLimitField limit={limit} unit={unit} onSelect={selectLimit} />
     </BottomSheet>
   );
 }

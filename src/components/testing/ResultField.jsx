@@ -56,7 +56,7 @@ export function ResultField({
           inputMode="decimal"
           returnKeyType="done"
           maxLength={MAX_RESULT_LENGTH}
-          selectTextOnFocus
+          selectsAllOnFocus
           placeholder={emptyText}
           value={result ?? ''}
           onChangeText={typeResult}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import {
   CardList,
   EmptyState,
@@ -80,8 +81,10 @@ function SiteJob({ siteId }) {
     endDate: getToday(),
   });
   const jobQuery = useFocusedQuery(jobEndpoints.loadJob, { siteId, dateRange });
-  const hasTests =
-    !jobQuery.isError && jobQuery.data?.summary.testIds.length > 0;
+  // While new dates load, the previous job stays on screen but cannot be acted on.
+  const isLoaded =
+    !jobQuery.isError && shallowEqual(jobQuery.data?.dateRange, dateRange);
+  const hasTests = isLoaded && jobQuery.data.summary.testIds.length > 0;
   const header = (
     <>
       <SiteCaption siteId={siteId} />

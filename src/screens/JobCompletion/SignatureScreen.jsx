@@ -11,8 +11,6 @@ import { useCommand } from '../../hooks/useCommand';
 import { useSite } from '../../hooks/useSite';
 import { jobEndpoints } from '../../store/endpoints/jobs';
 
-const EMPTY_PAD_MESSAGE = 'Sign in the box first';
-
 export function SignatureScreen({ route }) {
   const { totals, outstandingCount, ...signedJob } = route.params;
   const { tw, colors } = useTheme();
@@ -24,7 +22,7 @@ export function SignatureScreen({ route }) {
   const ink = useController({
     control: form.control,
     name: 'hasInk',
-    rules: { required: EMPTY_PAD_MESSAGE },
+    rules: { required: 'Sign in the box first' },
   });
   const saveSignature = useCommand(
     jobEndpoints.saveSignature,
@@ -32,10 +30,13 @@ export function SignatureScreen({ route }) {
   );
 
   async function submitSignature({ signerName }) {
-    const imageBase64 = await padRef.current.readSignature();
+    const imageBase64 = await padRef.current.readSignature().catch(() => null);
     if (imageBase64 === null) {
-      form.setError('hasInk', { message: EMPTY_PAD_MESSAGE });
-      return { error: EMPTY_PAD_MESSAGE };
+      const error = {
+        message: 'The signature was not captured. Clear it and sign again.',
+      };
+      form.setError('hasInk', error);
+      return { error };
     }
     return saveSignature({ ...signedJob, signerName, imageBase64 });
   }
@@ -83,7 +84,7 @@ export function SignatureScreen({ route }) {
         error={ink.fieldState.error?.message}
       >
         <View
-          style={tw`aspect-[1.7] overflow-hidden rounded-2xl border border-inputBorder bg-paper`}
+          style={tw`aspect-17/10 overflow-hidden rounded-2xl border border-inputBorder bg-paper`}
         >
           <SignaturePad
             ref={padRef}

@@ -6,11 +6,8 @@ import {
   Text,
   Touchable,
 } from '../../components';
-import { CableSheet } from '../../components/testing/CableSheet';
-import { LimitSheet } from '../../components/testing/LimitSheet';
-import { ReadingAdvice } from '../../components/testing/ReadingAdvice';
 import { ResultField } from '../../components/testing/ResultField';
-import { ResultKeys } from '../../components/testing/ResultKeys';
+import { RowExtras } from '../../components/testing/RowExtras';
 import { useTheme } from '../../context/ColorSchemeProvider';
 import {
   evaluateMeasurement,
@@ -23,8 +20,7 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 
 export function MeasurementCard({ editor, rowIndex, isActive, onActivate }) {
   const { tw } = useTheme();
-  const limitSheet = useDisclosure();
-  const calculator = useDisclosure();
+  const sheet = useDisclosure();
   const { measurements } = editor.testDraft;
   const measurement = measurements[rowIndex];
   const { kind, testVoltage } = measurement;
@@ -64,7 +60,7 @@ export function MeasurementCard({ editor, rowIndex, isActive, onActivate }) {
         {isNumeric && (
           <View style={tw`grow basis-34 flex-row gap-2`}>
             <Touchable
-              onPress={limitSheet.open}
+              onPress={() => sheet.open('limit')}
               style={tw`min-h-13 flex-1 justify-center rounded-xl border border-inputBorder pl-3`}
             >
               <Text variant="caption">
@@ -78,32 +74,19 @@ export function MeasurementCard({ editor, rowIndex, isActive, onActivate }) {
                 label="Resistance Calculator"
                 color="accent"
                 iconSize={22}
-                onPress={calculator.open}
+                onPress={() => sheet.open('cable')}
                 style={tw`h-13 w-12 rounded-xl bg-accentTint`}
               />
             )}
           </View>
         )}
       </View>
-      {isActive && isNumeric && (
-        <ResultKeys editor={editor} rowIndex={rowIndex} />
-      )}
-      <ReadingAdvice
+      <RowExtras
         editor={editor}
         rowIndex={rowIndex}
-        onOpenCalculator={calculator.open}
+        isActive={isActive}
+        sheet={sheet}
       />
-      {limitSheet.isOpen && (
-        <LimitSheet
-          editor={editor}
-          rowIndex={rowIndex}
-          label={label}
-          onClose={limitSheet.close}
-        />
-      )}
-      {calculator.isOpen && (
-        <CableSheet editor={editor} onClose={calculator.close} />
-      )}
     </Card>
   );
 }

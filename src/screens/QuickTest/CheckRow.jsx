@@ -1,10 +1,7 @@
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components';
-import { CableSheet } from '../../components/testing/CableSheet';
-import { LimitSheet } from '../../components/testing/LimitSheet';
-import { ReadingAdvice } from '../../components/testing/ReadingAdvice';
 import { ResultField } from '../../components/testing/ResultField';
-import { ResultKeys } from '../../components/testing/ResultKeys';
+import { RowExtras } from '../../components/testing/RowExtras';
 import { useTheme } from '../../context/ColorSchemeProvider';
 import { updateMeasurement } from '../../domain/draft/draftMeasurements';
 import {
@@ -56,8 +53,7 @@ function RowCheckbox({ label, status, isChecked, onToggle }) {
 
 export function CheckRow({ editor, rowIndex, setup, isActive, onActivate }) {
   const { tw } = useTheme();
-  const limitSheet = useDisclosure();
-  const calculator = useDisclosure();
+  const sheet = useDisclosure();
   const { measurements } = editor.testDraft;
   const { kind, result, isPerformed, testVoltage } = measurements[rowIndex];
   const label = formatRowLabel(measurements, rowIndex);
@@ -94,7 +90,7 @@ export function CheckRow({ editor, rowIndex, setup, isActive, onActivate }) {
           onToggle={!result && !setup && togglePerformed}
         />
         <LabelContainer
-          onPress={limitSheet.open}
+          onPress={() => sheet.open('limit')}
           style={tw`min-h-11 flex-1 justify-center pr-1`}
         >
           <Text variant="strong" color={isChecked ? 'text' : 'textSecondary'}>
@@ -121,25 +117,12 @@ export function CheckRow({ editor, rowIndex, setup, isActive, onActivate }) {
           style={tw`w-[44%]`}
         />
       </View>
-      {isActive && kind !== 'polarity' && (
-        <ResultKeys editor={editor} rowIndex={rowIndex} />
-      )}
-      <ReadingAdvice
+      <RowExtras
         editor={editor}
         rowIndex={rowIndex}
-        onOpenCalculator={calculator.open}
+        isActive={isActive}
+        sheet={sheet}
       />
-      {limitSheet.isOpen && (
-        <LimitSheet
-          editor={editor}
-          rowIndex={rowIndex}
-          label={label}
-          onClose={limitSheet.close}
-        />
-      )}
-      {calculator.isOpen && (
-        <CableSheet editor={editor} onClose={calculator.close} />
-      )}
     </View>
   );
 }

@@ -85,6 +85,19 @@ function QuickTest({ testDraft }) {
             canRetry={actions.canPass}
             onRetry={actions.runAndPass}
           />
+          {actions.isTesterMissing && (
+            <Banner
+              tone="warning"
+              icon="bluetoothOff"
+              message="The tester is not connected. A run reconnects it first."
+              actions={[
+                {
+                  label: 'Test by hand instead',
+                  onPress: tester.switchToManual,
+                },
+              ]}
+            />
+          )}
           <StatedFailureBanner statedFailure={testDraft.statedFailure} />
           {editor.outcome.visualStatus === 'fail' && (
             <Banner

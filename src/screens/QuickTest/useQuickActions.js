@@ -49,11 +49,12 @@ export function useQuickActions({ editor, tester, commitId, onAttention }) {
   async function prepareDraft(complete, retryAction) {
     Keyboard.dismiss();
     const idResult = await commitId();
-    if (idResult === 'switched') {
-      return null;
-    }
+
     const completedDraft = complete(getLatestDraft());
     const [error] = listDraftErrors(completedDraft, history);
+    if (idResult !== 'unchanged' && error?.field !== 'applianceId') {
+      return null;
+    }
     if (
       computeOutcome(completedDraft).overallStatus === 'fail' ||
       FULL_FLOW_FIELDS.includes(error?.field)
@@ -67,7 +68,7 @@ export function useQuickActions({ editor, tester, commitId, onAttention }) {
     } else if (error) {
       setRejection({ testDraft: getLatestDraft(), error });
       onAttention();
-    } else if (idResult === 'unchanged') {
+    } else {
       return completedDraft;
     }
     return null;
@@ -128,12 +129,15 @@ export function useQuickActions({ editor, tester, commitId, onAttention }) {
   }
 
   const hasResults = hasElectricalResults(testDraft);
-  // After a discarded run the button stays a run, so a habitual tap passes nothing.
+  // When a tester in use drops out the button stays a run, so a habitual tap passes nothing.
+  const isTesterMissing =
+    tester.status === 'disconnected' && tester.lastSetup !== null;
   const usesTester =
-    (tester.status === 'connected' || tester.failure !== null) && !hasResults;
+    (tester.status !== 'disconnected' || isTesterMissing) && !hasResults;
   const canPass = outcome.overallStatus !== 'fail' && editor.isHistoryLoaded;
   return {
     usesTester,
+    isTesterMissing,
     canPass,
     canPassVisualOnly: canPass && !hasResults,
     missingInput,

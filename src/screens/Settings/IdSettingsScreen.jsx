@@ -65,7 +65,7 @@ export function IdSettingsScreen() {
         hint="IDs that are already in use are skipped."
         inputMode="numeric"
         maxLength={MAX_ID_DIGITS}
-        selectTextOnFocus
+        selectsAllOnFocus
         rules={createRule(findNumberError)}
       />
       <FormField
@@ -75,7 +75,7 @@ export function IdSettingsScreen() {
         hint="Zeros fill the number out to this many digits."
         inputMode="numeric"
         maxLength={1}
-        selectTextOnFocus
+        selectsAllOnFocus
         rules={createRule(findPaddingError)}
       />
     </FormScreen>

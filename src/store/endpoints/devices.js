@@ -7,7 +7,7 @@ import {
   saveTestSetup,
 } from '../../workflows/records/testSetups';
 import { api, createQueryFn, createReadFn } from '../api';
-import { endRun, requestStop, startRun } from '../devicesSlice';
+import { clearLastSetup, endRun, requestStop, startRun } from '../devicesSlice';
 import { updateSettings } from '../settingsSlice';
 import { transformTestDraft } from '../testDraftThunks';
 
@@ -30,7 +30,18 @@ async function connectDevice(runtime, { deviceKind, device }, { dispatch }) {
 
 async function forgetDevice(runtime, deviceKind, { dispatch }) {
   dispatch(rememberDevice(deviceKind, { id: null, name: null }));
+  if (deviceKind === 'tester') {
+    dispatch(clearLastSetup());
+  }
   await getDriver(runtime, deviceKind).disconnect();
+}
+
+async function runSetup(testerLink, setup) {
+  if (setup === testerLink.getLastSetup()) {
+    return testerLink.repeatLast();
+  }
+  await testerLink.sendSetup(setup);
+  return testerLink.runTest();
 }
 
 /**
@@ -42,7 +53,7 @@ async function runTester(
   { testDraft, setup },
   { dispatch, getState, settings },
 ) {
-  const activeSetup = setup ?? testerLink.getLastSetup();
+  const activeSetup = setup ?? getState().devices.lastSetup;
   const speak = text => settings.voice && services.speech.speak(text);
   dispatch(startRun(activeSetup));
   // If this run is discarded, an earlier run's pass must not stand in for it.
@@ -60,10 +71,7 @@ async function runTester(
       return null;
     }
     speak(formatSetupSpeech(applySetup(testDraft, activeSetup)));
-    if (setup) {
-      await testerLink.sendSetup(setup);
-    }
-    const run = await (setup ? testerLink.runTest() : testerLink.repeatLast());
+    const run = await runSetup(testerLink, activeSetup);
     const testedDraft = dispatch(
       transformTestDraft(testDraft, draft => ({
         ...applyCompletedRun(applySetup(draft, activeSetup), run),
@@ -75,7 +83,7 @@ async function runTester(
     }
     return testedDraft;
   } finally {
-    dispatch(endRun(testerLink.getLastSetup()));
+    dispatch(endRun(activeSetup));
   }
 }
 

@@ -29,6 +29,10 @@ async function switchAppliance(
     ...(await startTestDraft(runtime, { ...options, settings })),
     ...(!options.applianceUuid && { applianceId, idText: applianceId }),
   };
+  // Input made while the database answered wins. The ID is looked up again later.
+  if (getState().testDrafts.new !== sourceDraft) {
+    return;
+  }
   dispatch(updateSettings({ currentSiteId: options.siteId }));
   if (shouldKeepResults) {
     dispatch(setTestDraft(transferResults(sourceDraft, targetDraft)));

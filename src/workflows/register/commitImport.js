@@ -30,7 +30,7 @@ import {
   scaleProgress,
 } from '../progress';
 
-export const STALE_PLAN_ERROR_CODE = 'stalePlan';
+const STALE_PLAN_ERROR_CODE = 'stalePlan';
 
 const getSnapshotDirectory = ({ fileSystem }) =>
   `${fileSystem.dataDirectory}/import-undo`;

@@ -6,7 +6,7 @@ import { discardPath } from './dataFiles';
 
 export const LIVE_FILE_NAME = 'plugmark.db';
 export const STAGED_FILE_NAME = 'plugmark-staged.db';
-export const PREVIOUS_FILE_NAME = 'plugmark-previous.db';
+const PREVIOUS_FILE_NAME = 'plugmark-previous.db';
 const OUTGOING_DIRECTORY_NAME = 'plugmark-outgoing';
 const SIDECAR_SUFFIXES = ['-journal', '-wal', '-shm'];
 

@@ -1,7 +1,7 @@
 // Sequences that several tests share. Each names the screen it starts from.
 
 /** From Home on an empty install. */
-export async function addFirstSite(app) {
+async function addFirstSite(app) {
   await app.tap('Add a customer and site');
   await submitNewSite(app, 'Acme Test Ltd', 'Riverside Office');
 }
