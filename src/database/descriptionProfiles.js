@@ -19,3 +19,16 @@ export function setDescriptionProfile(executor, description, profile) {
     },
   ]);
 }
+
+/** Returns the type of the newest appliance with this description, if any. */
+export async function findDescriptionTestType(executor, description) {
+  const row = await selectFirstRow(
+    executor,
+    `SELECT testType FROM appliance
+     WHERE rowid IN (SELECT rowid FROM appliance WHERE instr(searchText, ?))
+       AND description = ? COLLATE NOCASE AND testType IS NOT NULL
+     ORDER BY rowid DESC LIMIT 1`,
+    [createMatchKey(description), description],
+  );
+  return row?.testType;
+}

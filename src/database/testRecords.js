@@ -2,7 +2,12 @@
 // `photos` as arrays and `visualAnswers` as an object. One that was read also
 // carries the appliance, site and customer fields of SELECT_TEST_RECORDS.
 import { computeOutcome } from '../domain/outcome';
-import { deleteRow, insertRows, updateRow } from './statements';
+import {
+  deleteRow,
+  executeForValues,
+  insertRows,
+  updateRow,
+} from './statements';
 import {
   attachTestDetails,
   deleteTestDetails,
@@ -66,6 +71,20 @@ export async function updateTestRecord(executor, testRecord) {
   await updateRow(executor, 'testRecord', toTestRow(testRecord));
   await deleteTestDetails(executor, testRecord.id);
   await insertTestDetails(executor, [testRecord]);
+}
+
+/** Sets `fields` that have no bearing on the outcome. */
+export function updateTestAttribution(executor, testRecords, fields) {
+  const assignments = Object.keys(fields)
+    .map(column => `${column} = ?`)
+    .join();
+  return executeForValues(
+    executor,
+    testRecords.map(({ id }) => id),
+    placeholders =>
+      `UPDATE testRecord SET ${assignments} WHERE id IN (${placeholders})`,
+    Object.values(fields),
+  );
 }
 
 export function deleteTestRow(executor, testId) {

@@ -55,7 +55,8 @@ export async function searchTests(executor, filter, cursor = null) {
   // The inner query sorts index entries; only one page of rows is then read.
   const rows = await executor.execute(
     `SELECT testRecord.id, sequence, testedAt, locationName, testRecord.testType,
-       electricalStatus, overallStatus, applianceId, description
+       electricalStatus, overallStatus, applianceId, description, testRecord.siteId,
+       (SELECT name FROM site WHERE id = testRecord.siteId) AS siteName
      FROM testRecord CROSS JOIN appliance ON appliance.id = applianceUuid
      WHERE sequence IN (
        SELECT sequence FROM testRecord WHERE ${sql}

@@ -27,10 +27,12 @@ function buildStateExpression({ startDate, scope }, referenceDate) {
     sql: `CASE
       WHEN absenceDate >= ? THEN 'absent'
       WHEN absenceReason = 'disposed' THEN NULL
+      WHEN latestStatus = 'visualOnly' AND electricalDueDate <= ? THEN 'toDo'
       WHEN latestTestedAt >= ? THEN 'done'
       WHEN ? = 'all' OR dueDate IS NULL OR dueDate <= ? THEN 'toDo' END`,
     parameters: [
       startDate,
+      getDueCutoffDate(referenceDate),
       getDayStartInstant(startDate),
       scope,
       getDueCutoffDate(referenceDate),
@@ -49,7 +51,8 @@ export function listVisitAppliances(executor, siteId, visit) {
      LEFT JOIN applianceStatus ON applianceUuid = appliance.id
      LEFT JOIN location ON location.id = locationId
      WHERE appliance.siteId = ? AND visitState IS NOT NULL
-     ORDER BY location.name IS NULL, location.name COLLATE NOCASE, applianceIdKey`,
+     ORDER BY location.name IS NULL, location.name COLLATE NOCASE,
+       length(applianceIdKey), applianceIdKey`,
     [...state.parameters, siteId],
   );
 }

@@ -83,6 +83,10 @@ function toOptions(definitions) {
 export const MEASUREMENT_KIND_OPTIONS = toOptions(MEASUREMENT_KINDS);
 export const TEST_TYPE_OPTIONS = toOptions(TEST_TYPES);
 
+export function isLeakageKind(kind) {
+  return kind === 'substituteLeakage' || kind === 'touchCurrent';
+}
+
 export const DEFAULT_TEST_VOLTAGE = 500;
 export const TEST_VOLTAGES = [DEFAULT_TEST_VOLTAGE, 250];
 

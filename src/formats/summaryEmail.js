@@ -44,7 +44,10 @@ function formatAppliance(appliance) {
 
 function listFaults({ appliances }, status) {
   return appliances
-    .filter(appliance => appliance.status === status)
+    .filter(
+      appliance =>
+        appliance.status === status && appliance.failureReasons.length > 0,
+    )
     .map(
       ({ latestTest, failureReasons }) =>
         `${formatAppliance(latestTest)}: ${failureReasons.join('; ')}`,
@@ -97,6 +100,10 @@ export function buildSummaryEmail({ job, settings, attachedReport }) {
     formatList(
       'Failed at first, then repaired and passed',
       listFaults(summary, 'repaired'),
+    ),
+    formatList(
+      'Failed at first, then passed a visual check only',
+      listFaults(summary, 'visualOnly'),
     ),
     formatList(
       'Not found or not tested',

@@ -38,10 +38,10 @@ export function usePrintLabel() {
   }
 
   /** Prints without a dialog, so that testing continues while the label waits. */
-  async function printInBackground(applianceUuid) {
+  async function printInBackground({ applianceUuid, applianceId }) {
     const { data } = await printLabels(applianceUuid);
     if (data?.failureMessage) {
-      showToast('Label queued', {
+      showToast(`${applianceId} saved, label queued`, {
         tone: 'warning',
         message: data.failureMessage,
       });

@@ -1,5 +1,7 @@
 import { useNotifications } from '../context/NotificationProvider';
-import { listDraftWarnings } from '../domain/draft/draftValidation';
+import { isLaxerThanProfile } from '../domain/draft/descriptionProfiles';
+import { listDraftWarnings } from '../domain/draft/draftWarnings';
+import { computeOutcome } from '../domain/outcome';
 import { savingEndpoints } from '../store/endpoints/saving';
 import { useCommand } from './useCommand';
 import { usePrintLabel } from './usePrintLabel';
@@ -30,14 +32,41 @@ export function useSaveTest(history) {
   const runSave = useCommand(savingEndpoints.saveTest, 'Test not saved');
   const { printInBackground } = usePrintLabel();
   const autoPrint = useSetting('autoPrint');
+  const { showDialog } = useNotifications();
+
+  /** One unusual appliance must not silently weaken the test of all later ones. */
+  async function askIfException(testDraft) {
+    if (
+      computeOutcome(testDraft).electricalStatus !== 'pass' ||
+      !isLaxerThanProfile(testDraft)
+    ) {
+      return false;
+    }
+    const shouldRemember = await showDialog({
+      title: `Test every new “${testDraft.description}” this way?`,
+      message:
+        'This one has fewer tests or a looser limit than usual for its description.',
+      actions: [
+        { label: 'Just this one', variant: 'primary' },
+        { label: 'Remember it', value: true },
+      ],
+    });
+    return !shouldRemember;
+  }
 
   return async function saveTest(testDraft, nextDescription) {
     if (!(await confirmWarnings(testDraft, history))) {
       return null;
     }
-    const { data: save = null } = await runSave({ testDraft, nextDescription });
+    const { data: save = null } = await runSave({
+      testDraft: {
+        ...testDraft,
+        isProfileException: await askIfException(testDraft),
+      },
+      nextDescription,
+    });
     if (save && autoPrint) {
-      printInBackground(save.testRecord.applianceUuid);
+      printInBackground(save.testRecord);
     }
     return save;
   };

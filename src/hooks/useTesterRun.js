@@ -3,10 +3,13 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useNotifications } from '../context/NotificationProvider';
 import { applyReadings, applySetup } from '../domain/draft/testerRun';
-import { DEFAULT_TEST_VOLTAGE } from '../domain/measurementKinds';
+import {
+  DEFAULT_TEST_VOLTAGE,
+  formatTestType,
+} from '../domain/measurementKinds';
 import { getDefaultSetup } from '../domain/testSetups';
 import { useQueryData } from './useQueryData';
-import { clearLastSetup } from '../store/devicesSlice';
+import { releaseTester } from '../store/devicesSlice';
 import { deviceEndpoints } from '../store/endpoints/devices';
 import { useCommand } from './useCommand';
 
@@ -15,7 +18,9 @@ import { useCommand } from './useCommand';
  * the readings so far. `failure` is the last discarded run of this draft.
  */
 export function useTesterRun(testDraft) {
-  const { run, lastSetup, statuses } = useSelector(state => state.devices);
+  const { run, lastSetup, statuses, isTesterInUse } = useSelector(
+    state => state.devices,
+  );
   const customSetups = useQueryData(deviceEndpoints.listTestSetups) ?? [];
   const runTester = useCommand(deviceEndpoints.runTester);
   const stopRun = useCommand(
@@ -44,9 +49,25 @@ export function useTesterRun(testDraft) {
     );
   }
 
+  function confirmTestType({ testType }) {
+    return (
+      testType === testDraft.testType ||
+      confirmAction({
+        title: `Test it as ${formatTestType(testType)}?`,
+        message: `This appliance is set to ${formatTestType(
+          testDraft.testType,
+        )}, which needs different tests.`,
+        confirmLabel: 'Change type and run',
+      })
+    );
+  }
+
   /** A null `setup` repeats the last. Resolves to the tested draft, or null. */
   async function startRun(setup) {
-    if (!(await confirmTestVoltage(setup ?? lastSetup))) {
+    const isConfirmed =
+      (await confirmTestType(setup ?? lastSetup)) &&
+      (await confirmTestVoltage(setup ?? lastSetup));
+    if (!isConfirmed) {
       return null;
     }
     setFailure(null);
@@ -62,7 +83,7 @@ export function useTesterRun(testDraft) {
 
   function switchToManual() {
     setFailure(null);
-    dispatch(clearLastSetup());
+    dispatch(releaseTester());
   }
 
   return {
@@ -73,6 +94,7 @@ export function useTesterRun(testDraft) {
     startRun,
     stopRun,
     status: statuses.tester,
+    isInUse: isTesterInUse,
     failure: failure?.draftId === testDraft.id ? failure : null,
     setup:
       customSetups.find(({ id }) => id === testDraft.setupId) ??

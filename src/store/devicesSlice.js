@@ -7,11 +7,14 @@ export const devicesSlice = createSlice({
     // A run's readings stay here, outside the draft, until the run completes.
     run: null,
     lastSetup: null,
+    // True from the tester's first connection until the engineer chooses otherwise.
+    isTesterInUse: false,
   },
   reducers: {
     receiveDeviceEvent(devices, { payload: { deviceKind, event } }) {
       if (event.type === 'status') {
         devices.statuses[deviceKind] = event.status;
+        devices.isTesterInUse ||= devices.statuses.tester === 'connected';
       } else if (devices.run && event.type === 'readings') {
         devices.run.readings = event.readings;
       } else if (devices.run && event.type === 'prompt') {
@@ -31,8 +34,8 @@ export const devicesSlice = createSlice({
         run.isStopRequested = true;
       }
     },
-    clearLastSetup(devices) {
-      devices.lastSetup = null;
+    releaseTester(devices) {
+      devices.isTesterInUse = false;
     },
     endRun(devices, { payload: lastSetup }) {
       devices.run = null;
@@ -45,6 +48,6 @@ export const {
   receiveDeviceEvent,
   startRun,
   requestStop,
-  clearLastSetup,
+  releaseTester,
   endRun,
 } = devicesSlice.actions;

@@ -203,7 +203,7 @@ test.describe('after an insulation failure', () => {
   });
 
   test('a passing retest keeps the failure in the history', async ({ app }) => {
-    await finishAsPass(app);
+    await app.tap('Pass the rest', 'Next', 'Both 12 months', /^C – /, 'Save');
     await app.tap('Next appliance', 'Close test', 'Full history 2 tests');
     await app.expectText('In date');
   });

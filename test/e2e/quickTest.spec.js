@@ -123,7 +123,7 @@ test('Fail continues in the full flow with the readings, then returns', async ({
   await app.expectText('Look over');
   await app.tap('Pass', 'Next');
   await expect(app.getField('Earth bond result')).toHaveValue('0.4');
-  await app.tap('Rest Not Tested', 'Next', /^X – /, 'Save', 'Next appliance');
+  await app.tap('Next', /^X – /, 'Save', 'Next appliance');
   await expect(app.getByRole('heading', 'Quick Test')).toBeVisible();
 });
 

@@ -16,7 +16,7 @@ export function FigureCard({ figures }) {
           <Text variant="medium" color="onFill">
             {label}
           </Text>
-          <Text variant="reading" color="onFill">
+          <Text variant="reading" maxFontSizeMultiplier={1.3} color="onFill">
             {text}
           </Text>
         </View>

@@ -43,7 +43,7 @@ export function ResistanceCalculator({ initialCable, onApply }) {
           }))}
           value={areaMm2}
           onChange={setAreaMm2}
-          chipStyle={tw`grow basis-[21%]`}
+          chipStyle={tw`grow basis-[21%] px-1`}
         />
       </Field>
       <TextField

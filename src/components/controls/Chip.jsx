@@ -19,7 +19,7 @@ export function Chip({
     <Touchable
       style={[
         tw.style(
-          'min-h-11 min-w-11 max-w-64 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
+          'min-h-11 min-w-11 max-w-72 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
           isSelected ? 'border-primary bg-accentTint' : 'border-border bg-card',
         ),
         style,
@@ -31,6 +31,7 @@ export function Chip({
         variant="medium"
         color={color}
         numberOfLines={numberOfLines}
+        maxFontSizeMultiplier={1.3}
         style={tw`shrink text-center`}
       >
         {label}

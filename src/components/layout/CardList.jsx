@@ -1,16 +1,18 @@
-import { FlatList, SectionList } from 'react-native';
+import { FlatList, SectionList, View } from 'react-native';
 import { useTheme } from '../../context/ColorSchemeProvider';
 import { COLUMN_CLASSES } from './ScrollContent';
 import { SectionLabel } from './Section';
 
 const getItemId = item => item.id;
-const renderSectionLabel = ({ section }) => (
-  <SectionLabel>{section.title}</SectionLabel>
-);
 
 /** A virtualised list of `data`, or of `sections` with titles. Items need an `id`. */
 export function CardList({ sections, ...props }) {
   const { tw } = useTheme();
+  const renderSectionLabel = ({ section }) => (
+    <View style={tw`bg-background py-0.5`}>
+      <SectionLabel>{section.title}</SectionLabel>
+    </View>
+  );
   const listProps = {
     keyExtractor: getItemId,
     keyboardShouldPersistTaps: 'handled',

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Button, Icon, Text } from '..';
 import { useTheme } from '../../context/ColorSchemeProvider';
 import { findLimitName } from '../../domain/limits';
+import { isLeakageKind } from '../../domain/measurementKinds';
 import { evaluateMeasurement, parseReading } from '../../domain/measurements';
 import { findPreviousResult, isMuchWorse } from '../../domain/readingTrend';
 
@@ -9,8 +10,8 @@ function describeLimit({ kind, limit }) {
   if (kind === 'earthBond') {
     return 'A long or thin cable allows a higher limit.';
   }
-  const isLeakage = kind === 'substituteLeakage' || kind === 'touchCurrent';
-  const limitName = isLeakage && findLimitName({ kind, limit });
+
+  const limitName = isLeakageKind(kind) && findLimitName({ kind, limit });
   return limitName
     ? `${limit} mA is the ${limitName} limit. Tap the limit for other equipment.`
     : null;
@@ -26,7 +27,17 @@ function findAdvice(measurement, previousResult) {
     return {
       color: 'fail',
       text: describeLimit(measurement),
-      offersCalculator: measurement.kind === 'earthBond',
+      isOutsideLimit: true,
+    };
+  }
+  const wouldFailAgain =
+    parseReading(previousResult) &&
+    evaluateMeasurement({ ...measurement, result: previousResult }) === 'fail';
+  if (wouldFailAgain && !parseReading(measurement.result)) {
+    return {
+      color: 'warning',
+      text: `Last time’s ${previousResult} is outside this limit.`,
+      isOutsideLimit: true,
     };
   }
   if (isMuchWorse(measurement, previousResult)) {
@@ -59,7 +70,7 @@ export function ReadingAdvice({
       <Text variant="secondary" color={advice.color} style={tw`flex-1`}>
         {advice.text}
       </Text>
-      {advice.offersCalculator && (
+      {advice.isOutsideLimit && measurements[rowIndex].kind === 'earthBond' && (
         <Button
           variant="outline"
           isCompact

@@ -56,6 +56,8 @@ export function ResultField({
           inputMode="decimal"
           returnKeyType="done"
           maxLength={MAX_RESULT_LENGTH}
+          // Larger figures would hide the end of a reading such as >199.9.
+          maxFontSizeMultiplier={1.1}
           selectsAllOnFocus
           placeholder={emptyText}
           value={result ?? ''}

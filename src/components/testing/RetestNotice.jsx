@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner, StatusBadge, Touchable } from '..';
 import { formatDate } from '../../domain/dates';
+import { listFailureReasons } from '../../domain/failureReasons';
 import { formatTestType } from '../../domain/measurementKinds';
 import { getDisplayStatus } from '../../domain/outcome';
 import { isSameText, joinParts } from '../../domain/text';
@@ -33,12 +34,14 @@ export function RetestNotice({
       >
         <Banner
           icon="history"
+          tone={appliance.isFailed ? 'fail' : 'accent'}
           title={joinParts('Retest', appliance.description)}
           message={
             lastTest
               ? joinParts(
                   `Last tested ${formatDate(lastTest.testedAt)}`,
                   formatTestType(lastTest.testType),
+                  ...listFailureReasons(lastTest),
                 )
               : 'On the register, never tested'
           }

@@ -32,7 +32,7 @@ export function RetestPeriodFields({
   return (
     <>
       <Field error={error}>
-        <View style={tw`flex-row gap-3`}>
+        <View style={tw`flex-row items-end gap-3`}>
           {Object.entries(FIELD_LABELS).map(([field, label]) => (
             <PickerField
               key={field}

@@ -1,7 +1,11 @@
 // A profile is what a description remembers: `{ testType, rows }`. A row's
 // `limit` is null unless it is a named alternative to the default.
 import { findLimitName, getDefaultLimit } from '../limits';
-import { TEST_TYPES } from '../measurementKinds';
+import {
+  isLeakageKind,
+  MEASUREMENT_KINDS,
+  TEST_TYPES,
+} from '../measurementKinds';
 import { createMatchKey } from '../text';
 import {
   completeRows,
@@ -57,8 +61,14 @@ const DEFAULT_PROFILES = new Map(
   }),
 );
 
-export function getDefaultProfile(description) {
-  return DEFAULT_PROFILES.get(createMatchKey(description)) ?? PORTABLE_CLASS_I;
+/** An unfamiliar description gets the rows of `assumedType`, marked `isAssumed`. */
+export function getDefaultProfile(description, assumedType = 'ClassI') {
+  return (
+    DEFAULT_PROFILES.get(createMatchKey(description)) ?? {
+      ...createFullProfile(assumedType),
+      isAssumed: true,
+    }
+  );
 }
 
 /** Extracts the profile of a finished draft. A calculated limit is left out. */
@@ -79,9 +89,7 @@ export function extractProfile(testDraft) {
 
 /** The 5th edition replaced every named leakage limit with one figure. */
 function isSupersededLimit({ kind }, { limitsEdition }) {
-  return (
-    limitsEdition === 5 && ['substituteLeakage', 'touchCurrent'].includes(kind)
-  );
+  return limitsEdition === 5 && isLeakageKind(kind);
 }
 
 /** Replaces the draft's type and rows with blank ones from `profile`. */
@@ -102,6 +110,26 @@ function applyProfile(testDraft, profile) {
   };
 }
 
+/** Whether a new appliance's test drops a kind or loosens a limit of its profile. */
+export function isLaxerThanProfile(testDraft) {
+  const { applianceUuid, profile } = testDraft;
+  if (applianceUuid || !profile || profile.isAssumed) {
+    return false;
+  }
+  const listRows = source =>
+    applyProfile({ ...testDraft, cable: null }, source).measurements;
+  const learnedRows = listRows(extractProfile(testDraft));
+  return listRows(profile).some(({ kind, limit, isPerformed }) => {
+    const learnedRow = learnedRows.find(row => row.kind === kind);
+    if (!learnedRow) {
+      return isPerformed;
+    }
+    return MEASUREMENT_KINDS[kind].bound === 'maximum'
+      ? learnedRow.limit > limit
+      : learnedRow.limit < limit;
+  });
+}
+
 function isLimitFromProfile(testDraft, { kind, limit }) {
   return (
     limit === getDefaultLimit(kind, testDraft) ||
@@ -118,6 +146,11 @@ export function applyDescription(testDraft, description, profile) {
   const describedDraft = { ...testDraft, description };
   if (testDraft.applianceUuid) {
     return describedDraft;
+  }
+  const isTypeChosen =
+    testDraft.testType !== (testDraft.profile?.testType ?? 'ClassI');
+  if (isTypeChosen && testDraft.description === '') {
+    return { ...describedDraft, profile };
   }
   if (!hasElectricalResults(testDraft)) {
     return applyProfile({ ...describedDraft, cable: null }, profile);

@@ -2,7 +2,11 @@
 // `isPerformed`, which tells Quick Test whether Pass covers that row.
 import { calculateCableResistance } from '../cableResistance';
 import { getDefaultLimit } from '../limits';
-import { DEFAULT_TEST_VOLTAGE, TEST_TYPES } from '../measurementKinds';
+import {
+  DEFAULT_TEST_VOLTAGE,
+  isLeakageKind,
+  TEST_TYPES,
+} from '../measurementKinds';
 import {
   evaluateMeasurement,
   findRow,
@@ -18,10 +22,13 @@ function getDraftLimit(testDraft, kind) {
     : getDefaultLimit(kind, testDraft);
 }
 
-/** Creates a blank row. Missing fields take the draft's defaults. */
+/**
+ * Creates a blank row. Missing fields take the draft's defaults. Many testers
+ * cannot measure leakage, so Pass does not claim it unless told to.
+ */
 export function createMeasurement(
   testDraft,
-  { kind, limit, testVoltage, isPerformed = true },
+  { kind, limit, testVoltage, isPerformed = !isLeakageKind(kind) },
 ) {
   return {
     kind,

@@ -161,29 +161,3 @@ export function listDraftErrors(testDraft, history) {
     message: findError(context),
   })).filter(({ message }) => message !== null);
 }
-
-/** Lists the `{ title, message }` questions to confirm before saving a pass. */
-export function listDraftWarnings(testDraft, history) {
-  const { overallStatus, electricalStatus } = computeOutcome(testDraft);
-  if (overallStatus !== 'pass' || electricalStatus !== 'pass') {
-    return [];
-  }
-  const listEarthRows = ({ measurements }) =>
-    measurements.filter(({ kind }) => kind === 'earthBond');
-  const hasEarlierEarthResult = history
-    .flatMap(listEarthRows)
-    .some(({ result }) => result !== null);
-  return [
-    listEarthRows(testDraft).some(({ result }) => result === null) && {
-      title: 'Pass without an earth bond test?',
-      message:
-        'Earth bond is Not Tested, so a broken earth would go unnoticed.',
-    },
-    testDraft.testType === 'ClassII' &&
-      hasEarlierEarthResult && {
-        title: 'Pass as Class II?',
-        message:
-          'This appliance had an earth bond result before, so it may be Class I.',
-      },
-  ].filter(Boolean);
-}

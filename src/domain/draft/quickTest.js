@@ -1,7 +1,11 @@
 import { removeDuplicates } from '../collections';
 import { MEASUREMENT_KINDS } from '../measurementKinds';
 import { getResultWords } from '../measurements';
-import { fillBlankResults, markRemainingNotTested } from './draftMeasurements';
+import {
+  fillBlankResults,
+  markRemainingNotTested,
+  setResult,
+} from './draftMeasurements';
 
 /** Answers the basic visual check, but never overrides a recorded answer. */
 export function confirmVisualCheck(testDraft) {
@@ -19,6 +23,20 @@ export function completeAsPass(testDraft) {
 
 export function completeAsVisualOnly(testDraft) {
   return markRemainingNotTested(confirmVisualCheck(testDraft));
+}
+
+/** An extended check still needs its questions answered. */
+export function completeAsVisualFailure(testDraft) {
+  return testDraft.visualMode === 'basic'
+    ? markRemainingNotTested({ ...testDraft, visualStatus: 'fail' })
+    : testDraft;
+}
+
+export function completeAsElectricalFailure(testDraft, rowIndex) {
+  const { fail } = getResultWords(testDraft.measurements[rowIndex].kind);
+  return markRemainingNotTested(
+    setResult(confirmVisualCheck(testDraft), rowIndex, fail),
+  );
 }
 
 /** Names what the Pass button records, such as "Visual, earth, insulation". */

@@ -3,7 +3,7 @@ import {
   parseApplianceDetails,
 } from '../applianceDetails';
 import { findUnresolvedFailure } from '../failureHistory';
-import { MEASUREMENT_KINDS } from '../measurementKinds';
+import { isLeakageKind, MEASUREMENT_KINDS } from '../measurementKinds';
 import { findRow, indexRows } from '../measurements';
 import {
   changeTestType,
@@ -81,9 +81,13 @@ function createRetestMeasurements(testDraft, history) {
   );
   const rowsToRepeat = findUnresolvedFailure(history)?.rows ?? [];
   const isPerformedKind = kind =>
-    !lastPass ||
+    (!lastPass && !isLeakageKind(kind)) ||
     rowsToRepeat.some(row => row.kind === kind) ||
-    lastPass.measurements.some(row => row.kind === kind && row.result !== null);
+    Boolean(
+      lastPass?.measurements.some(
+        row => row.kind === kind && row.result !== null,
+      ),
+    );
 
   // An imported test may lack a limit or a voltage that an earlier test has.
   const findLatestValue = (row, field) =>

@@ -5,7 +5,7 @@ import { toLocalDate } from '../dates';
 import { computeApplianceStatus } from '../dueDates';
 import { getDisplayStatus, STATUS_LABELS } from '../outcome';
 import { UserFacingError } from '../UserFacingError';
-import { describeEarlierFailure, listFailureReasons } from './failureReasons';
+import { describeEarlierFailure, listFailureReasons } from '../failureReasons';
 import { sortNaturally } from './sortNaturally';
 
 /** The keys are in the order in which a summary lists its appliances. */
@@ -96,6 +96,11 @@ function findFirstDueDate(appliances) {
   return dueDates.sort()[0] ?? null;
 }
 
+/** An imported test may be someone else's work, so it does not count. */
+export function isUnattributedTest({ engineerName, source }) {
+  return !engineerName && source !== 'import';
+}
+
 export function findLastSavedAt(tests) {
   const saveTimes = tests.map(({ savedAt }) => savedAt);
   return saveTimes.sort().at(-1) ?? null;
@@ -164,6 +169,7 @@ export function summarizeJob({
       tests.map(test => test.chargeCode).filter(Boolean),
       chargeCodes,
     ),
+    unattributedTestCount: tests.filter(isUnattributedTest).length,
     engineers: countTestsByFields(tests, ['engineerName']),
     instruments: countTestsByFields(tests, INSTRUMENT_FIELDS),
   };

@@ -3,7 +3,7 @@
 // depend on the order in which a platform returns a row's columns.
 import MurmurHash3 from 'imurmurhash';
 import { toLocalDate } from '../dates';
-import { listFailureReasons } from './failureReasons';
+import { listFailureReasons } from '../failureReasons';
 
 function pickFields(source, fields) {
   return Object.fromEntries(

@@ -12,6 +12,7 @@ import { transferEndpoints } from '../../store/endpoints/transfer';
 /** The state of an import. `stage` goes 'file', 'columns', 'preview', 'done'. */
 export function useImportFlow() {
   const importMappings = useSetting('importMappings');
+  const currentSiteId = useSetting('currentSiteId');
   const updateSettings = useUpdateSettings();
   const [state, setState] = useState({ stage: 'file' });
   const pickFile = useCommand(transferEndpoints.pickFile, 'File not opened');
@@ -70,6 +71,11 @@ export function useImportFlow() {
   async function applyImport() {
     const { data: summary } = await commitImport({ plan: state.plan });
     if (summary) {
+      if (state.plan.newSites.length === 1) {
+        updateSettings({
+          currentSiteId: currentSiteId ?? state.plan.newSites[0].id,
+        });
+      }
       setState({
         stage: 'done',
         summary,

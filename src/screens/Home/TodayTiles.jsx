@@ -60,7 +60,7 @@ export function TodayTiles({ site }) {
   ];
 
   return (
-    <Section title="Today">
+    <Section title="Today, at all sites">
       <View style={tw`flex-row flex-wrap gap-3`}>
         {tiles.map(({ label, count = '–', icon, gradient, onPress }, index) => (
           <EnterView

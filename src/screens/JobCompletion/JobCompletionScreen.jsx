@@ -23,6 +23,10 @@ import { JobActions } from './JobActions';
 import { JobDates } from './JobDates';
 import { JobOverview } from './JobOverview';
 
+function describeFault(status, [reason]) {
+  return reason && status !== 'fail' ? `Earlier: ${reason}` : reason;
+}
+
 function JobList({ job, header }) {
   const { tw } = useTheme();
   const navigation = useNavigation();
@@ -34,7 +38,8 @@ function JobList({ job, header }) {
         record={latestTest}
         subtitle={joinParts(
           latestTest.locationName,
-          failureReasons[0] ?? formatTestType(latestTest.testType),
+          describeFault(status, failureReasons) ??
+            formatTestType(latestTest.testType),
         )}
         status={status}
         onPress={() => navigation.navigate('Review', { testId: latestTest.id })}
@@ -75,9 +80,9 @@ function JobList({ job, header }) {
   );
 }
 
-function SiteJob({ siteId }) {
+function SiteJob({ siteId, startDate = getToday() }) {
   const [dateRange, setDateRange] = useState({
-    startDate: getToday(),
+    startDate,
     endDate: getToday(),
   });
   const jobQuery = useFocusedQuery(jobEndpoints.loadJob, { siteId, dateRange });
@@ -104,10 +109,16 @@ function SiteJob({ siteId }) {
   );
 }
 
-export function JobCompletionScreen() {
+export function JobCompletionScreen({ route }) {
   return (
     <CurrentSiteGate title="Job Completion">
-      {site => <SiteJob key={site.id} siteId={site.id} />}
+      {site => (
+        <SiteJob
+          key={site.id}
+          siteId={site.id}
+          startDate={route.params?.startDate}
+        />
+      )}
     </CurrentSiteGate>
   );
 }

@@ -19,7 +19,10 @@ export function JobDates({ siteId, dateRange, onChange }) {
       />
       {visit?.startDate < dateRange.startDate && (
         <Banner
-          message={`This visit started on ${formatDate(visit.startDate)}.`}
+          tone="warning"
+          message={`This visit started on ${formatDate(
+            visit.startDate,
+          )}. Its earlier tests are left out.`}
           accessory={
             <Button
               variant="outline"

@@ -5,6 +5,7 @@ import {
   formatCertificateNumber,
 } from '../../domain/job/certificates';
 import { STATUS_LABELS } from '../../domain/outcome';
+import { MissingEngineerBanner } from './MissingEngineerBanner';
 import { OutstandingList } from './OutstandingList';
 import { SignatureList } from './SignatureList';
 
@@ -57,6 +58,7 @@ export function JobOverview({ job }) {
           },
         ]}
       />
+      <MissingEngineerBanner job={job} />
       {outstandingAppliances.length > 0 && (
         <OutstandingList appliances={outstandingAppliances} />
       )}

@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 import { IconButton } from '../../components';
 import { useNotifications } from '../../context/NotificationProvider';
 import { getDisplayStatus } from '../../domain/outcome';
+import { isSameText } from '../../domain/text';
 import { useCommand } from '../../hooks/useCommand';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDraftEditor, useTestDraft } from '../../hooks/useDraftEditor';
@@ -14,7 +15,7 @@ import { TestSteps } from './TestSteps';
 function EditTestSteps({ testDraft }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const { showToast } = useNotifications();
+  const { confirmAction, showToast } = useNotifications();
   const editor = useDraftEditor(testDraft);
   const confirmWarnings = useConfirmWarnings();
   const saveCorrection = useCommand(
@@ -25,8 +26,27 @@ function EditTestSteps({ testDraft }) {
     dispatch(discardTestDraft('edit')),
   );
 
+  function confirmRelabelling() {
+    const { applianceId, idText, id } = testDraft;
+    const hasOtherTests =
+      editor.history.length > 0 || editor.appliance?.latestTestId !== id;
+    return (
+      !hasOtherTests ||
+      isSameText(idText, applianceId) ||
+      confirmAction({
+        title: `Relabel ${applianceId} as ${idText.trim()}?`,
+        message:
+          'All its tests take the new ID. If only this test is on the wrong appliance, delete it and record it again.',
+        confirmLabel: 'Relabel',
+      })
+    );
+  }
+
   async function saveDraft() {
-    if (!(await confirmWarnings(testDraft, editor.history))) {
+    if (
+      !(await confirmRelabelling()) ||
+      !(await confirmWarnings(testDraft, editor.history))
+    ) {
       return;
     }
     const { error } = await saveCorrection(testDraft);

@@ -15,6 +15,7 @@ import {
   toLocalDate,
 } from '../../domain/dates';
 import { listDraftErrors } from '../../domain/draft/draftValidation';
+import { listFailureReasons } from '../../domain/failureReasons';
 import { formatTestType } from '../../domain/measurementKinds';
 import { getDisplayStatus } from '../../domain/outcome';
 import {
@@ -50,6 +51,9 @@ export function FinishStep({ editor, errors, photos }) {
   return (
     <>
       <OutcomeCard
+        footnote={joinParts(
+          ...listFailureReasons({ ...testDraft, ...outcome }),
+        )}
         status={earlierFailure ? null : getDisplayStatus(outcome)}
         title={formatApplianceTitle({
           ...testDraft,

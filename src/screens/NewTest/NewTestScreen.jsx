@@ -42,8 +42,9 @@ export function NewTestScreen({ navigation, route }) {
 
   function continueTesting() {
     savedSheet.close();
-    if (route.params?.isFromQuickTest && navigation.isFocused()) {
-      navigation.goBack();
+    // A test that Quick Test handed over returns to where it started.
+    if (route.params?.popCountAfterSave && navigation.isFocused()) {
+      navigation.pop(route.params.popCountAfterSave);
     }
   }
 

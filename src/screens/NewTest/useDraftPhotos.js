@@ -1,3 +1,4 @@
+import { useNotifications } from '../../context/NotificationProvider';
 import { useCommand } from '../../hooks/useCommand';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { usePermission } from '../../hooks/usePermission';
@@ -10,6 +11,7 @@ export function useDraftPhotos({ testDraft, updateDraft }) {
     'Photo not added',
   );
   const discardUnsavedPhotos = useCommand(draftEndpoints.discardUnsavedPhotos);
+  const { showToast } = useNotifications();
   const photoEditor = useDisclosure();
 
   async function takePhoto() {
@@ -27,6 +29,7 @@ export function useDraftPhotos({ testDraft, updateDraft }) {
 
   function savePhoto(photo) {
     photoEditor.close();
+    showToast('Photo added to this test');
     updateDraft(({ photos }) => ({
       photos: photos.map(other => (other.id === photo.id ? photo : other)),
     }));

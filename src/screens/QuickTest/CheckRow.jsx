@@ -103,8 +103,8 @@ export function CheckRow({ editor, rowIndex, setup, isActive, onActivate }) {
             {joinParts(
               STATUS_LABELS[status],
               formatLimit(measurements[rowIndex]),
-              testVoltage && `${testVoltage} V`,
-              previousResult && `last ${previousResult}`,
+              testVoltage && `${testVoltage}\u00A0V`,
+              previousResult && `last\u00A0${previousResult}`,
             )}
           </Text>
         </LabelContainer>

@@ -1,15 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import {
-  Banner,
-  Header,
-  IconButton,
-  Screen,
-  ScrollContent,
-} from '../../components';
-import { PrintQueueBanner } from '../../components/labels/PrintQueueBanner';
+import { Header, IconButton, Screen, ScrollContent } from '../../components';
 import { LocationField } from '../../components/sites/LocationField';
 import { SiteCaption } from '../../components/sites/SiteCaption';
 import { ApplianceIdField } from '../../components/testing/ApplianceIdField';
@@ -17,9 +9,7 @@ import { CloseDraftButton } from '../../components/testing/CloseDraftButton';
 import { DraftGate } from '../../components/testing/DraftGate';
 import { NumberingOffer } from '../../components/testing/NumberingOffer';
 import { RetestNotice } from '../../components/testing/RetestNotice';
-import { RunFailureBanner } from '../../components/testing/RunFailureBanner';
 import { RunProgress } from '../../components/testing/RunProgress';
-import { StatedFailureBanner } from '../../components/testing/StatedFailureBanner';
 import { TestTypeControl } from '../../components/testing/TestTypeControl';
 import { useTheme } from '../../context/ColorSchemeProvider';
 import { useApplianceIdLookup } from '../../hooks/useApplianceIdLookup';
@@ -27,14 +17,15 @@ import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useTesterRun } from '../../hooks/useTesterRun';
 import { CheckList } from './CheckList';
 import { DescriptionTiles } from './DescriptionTiles';
+import { FailureSheet } from './FailureSheet';
 import { MissingInputSheet } from './MissingInputSheet';
 import { OutcomeButtons } from './OutcomeButtons';
+import { QuickTestNotices } from './QuickTestNotices';
 import { RecentSaves } from './RecentSaves';
 import { useQuickActions } from './useQuickActions';
 
 function QuickTest({ testDraft }) {
   const { tw } = useTheme();
-  const navigation = useNavigation();
   const scrollRef = useRef(null);
   const lastSave = useSelector(state => state.recentSaves[0]);
   const tester = useTesterRun(testDraft);
@@ -46,9 +37,8 @@ function QuickTest({ testDraft }) {
     commitId,
     onAttention: () => scrollRef.current?.scrollTo({ y: 0 }),
   });
-  const { errors, missingInput } = actions;
+  const { errors, missingInput, failureSheet } = actions;
   const isRunning = tester.run !== null;
-  const blockingMessage = errors.earlierFailure ?? errors.measurements;
 
   return (
     <Screen
@@ -63,9 +53,7 @@ function QuickTest({ testDraft }) {
               icon="listChecks"
               label="Open the full test"
               disabled={isRunning}
-              onPress={() =>
-                navigation.navigate('NewTest', { isFromQuickTest: true })
-              }
+              onPress={actions.openFullFlow}
             />
           }
         />
@@ -80,32 +68,7 @@ function QuickTest({ testDraft }) {
     >
       <ScrollContent ref={scrollRef}>
         <View style={tw.style('gap-3', isRunning && 'pointer-events-none')}>
-          <RunFailureBanner
-            failure={tester.failure}
-            canRetry={actions.canPass}
-            onRetry={actions.runAndPass}
-          />
-          {actions.isTesterMissing && (
-            <Banner
-              tone="warning"
-              icon="bluetoothOff"
-              message="The tester is not connected. A run reconnects it first."
-              actions={[
-                {
-                  label: 'Test by hand instead',
-                  onPress: tester.switchToManual,
-                },
-              ]}
-            />
-          )}
-          <StatedFailureBanner statedFailure={testDraft.statedFailure} />
-          {editor.outcome.visualStatus === 'fail' && (
-            <Banner
-              tone="fail"
-              message="The visual check failed. Tap Fail to finish this test."
-            />
-          )}
-          {blockingMessage && <Banner tone="fail" message={blockingMessage} />}
+          <QuickTestNotices editor={editor} tester={tester} actions={actions} />
           <SiteCaption siteId={testDraft.siteId} />
           <ApplianceIdField
             editor={editor}
@@ -128,10 +91,17 @@ function QuickTest({ testDraft }) {
             setup={actions.usesTester ? tester.setup : null}
             onEditPeriods={() => missingInput.open({ field: 'retestPeriods' })}
           />
-          <PrintQueueBanner />
+
           <RecentSaves />
         </View>
       </ScrollContent>
+      {failureSheet.isOpen && (
+        <FailureSheet
+          testDraft={testDraft}
+          onSelect={actions.recordFailure}
+          onClose={failureSheet.close}
+        />
+      )}
       {missingInput.isOpen && (
         <MissingInputSheet
           editor={editor}

@@ -4,7 +4,10 @@ import { Keyboard } from 'react-native';
 import { useStore } from 'react-redux';
 import { useNotifications } from '../../context/NotificationProvider';
 import { useServices } from '../../context/ServicesProvider';
-import { hasElectricalResults } from '../../domain/draft/draftMeasurements';
+import {
+  hasElectricalResults,
+  markRemainingNotTested,
+} from '../../domain/draft/draftMeasurements';
 import { listDraftErrors } from '../../domain/draft/draftValidation';
 import {
   completeAsPass,
@@ -36,13 +39,21 @@ export function useQuickActions({ editor, tester, commitId, onAttention }) {
   const saveTest = useSaveTest(history);
   const runExclusively = useExclusiveAction();
   const missingInput = useDisclosure();
+  const failureSheet = useDisclosure();
   const [rejection, setRejection] = useState(null);
   const getLatestDraft = () => store.getState().testDrafts.new;
 
+  function showError(error) {
+    setRejection({ testDraft: getLatestDraft(), error });
+    onAttention();
+  }
+
   function openFullFlow() {
     const [error] = listDraftErrors(getLatestDraft(), history);
-    updateDraft({ step: error?.step ?? 'Visual' });
-    navigation.navigate('NewTest', { isFromQuickTest: true });
+    updateDraft({ step: error?.step ?? 'Finish' });
+    navigation.navigate('NewTest', {
+      popCountAfterSave: route.params?.closesAfterSave ? 2 : 1,
+    });
   }
 
   /** Resolves to the draft as `complete` fills it, or shows what blocks it. */
@@ -66,8 +77,7 @@ export function useQuickActions({ editor, tester, commitId, onAttention }) {
         onContinue: () => runExclusively(retryAction),
       });
     } else if (error) {
-      setRejection({ testDraft: getLatestDraft(), error });
-      onAttention();
+      showError(error);
     } else {
       return completedDraft;
     }
@@ -75,13 +85,21 @@ export function useQuickActions({ editor, tester, commitId, onAttention }) {
   }
 
   async function saveDraft(completedDraft) {
+    if (!completedDraft) {
+      return;
+    }
     // A retest is not a pattern for the next appliance, which would be a new one.
     const nextDescription = testDraft.applianceUuid
       ? ''
-      : completedDraft?.description;
-    const save =
-      completedDraft && (await saveTest(completedDraft, nextDescription));
+      : completedDraft.description;
+    const save = await saveTest(completedDraft, nextDescription);
     if (!save) {
+      // Otherwise this screen would look like the next appliance's once the toast goes.
+      updateDraft({});
+      showError({
+        field: 'unsaved',
+        message: `${completedDraft.applianceId} is not saved. Try again before you move on.`,
+      });
       return;
     }
     const { applianceId, description } = save.testRecord;
@@ -122,25 +140,34 @@ export function useQuickActions({ editor, tester, commitId, onAttention }) {
     }
   }
 
+  function recordFailure(transform) {
+    updateDraft(transform);
+    openFullFlow();
+  }
+
   async function failAppliance() {
-    if ((await commitId()) === 'unchanged') {
-      openFullFlow();
+    if ((await commitId()) !== 'unchanged') {
+      return;
+    }
+    if (outcome.overallStatus === 'fail') {
+      recordFailure(markRemainingNotTested);
+    } else {
+      failureSheet.open();
     }
   }
 
   const hasResults = hasElectricalResults(testDraft);
   // When a tester in use drops out the button stays a run, so a habitual tap passes nothing.
-  const isTesterMissing =
-    tester.status === 'disconnected' && tester.lastSetup !== null;
-  const usesTester =
-    (tester.status !== 'disconnected' || isTesterMissing) && !hasResults;
+  const usesTester = tester.isInUse && !hasResults;
   const canPass = outcome.overallStatus !== 'fail' && editor.isHistoryLoaded;
   return {
     usesTester,
-    isTesterMissing,
+    failureSheet,
+    recordFailure,
     canPass,
     canPassVisualOnly: canPass && !hasResults,
     missingInput,
+    openFullFlow,
     errors:
       rejection?.testDraft === testDraft
         ? { [rejection.error.field]: rejection.error.message }

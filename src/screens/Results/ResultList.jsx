@@ -11,6 +11,7 @@ import {
 import { formatTestType } from '../../domain/measurementKinds';
 import { getDisplayStatus } from '../../domain/outcome';
 import { formatCount, joinParts } from '../../domain/text';
+import { useSetting } from '../../hooks/useSettings';
 
 /** The last loaded day may continue on the next page, so its count comes from SQL. */
 function groupByDay(pages) {
@@ -36,10 +37,15 @@ function groupByDay(pages) {
 
 const ResultCard = memo(({ test }) => {
   const navigation = useNavigation();
+  const isAtOtherSite = useSetting('currentSiteId') !== test.siteId;
   return (
     <RecordCard
       record={test}
-      subtitle={joinParts(test.locationName, formatTestType(test.testType))}
+      subtitle={joinParts(
+        isAtOtherSite && test.siteName,
+        test.locationName,
+        formatTestType(test.testType),
+      )}
       status={getDisplayStatus(test)}
       caption={formatTime(test.testedAt)}
       onPress={() => navigation.navigate('Review', { testId: test.id })}
@@ -54,6 +60,7 @@ export const ResultList = memo(({ pages, onEndReached }) => (
     sections={groupByDay(pages)}
     renderItem={renderResult}
     onEndReached={onEndReached}
+    stickySectionHeadersEnabled
     keyboardDismissMode="on-drag"
   />
 ));

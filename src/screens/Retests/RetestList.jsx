@@ -1,6 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { CardList, EmptyState, IconButton, Text } from '../../components';
+import {
+  CardList,
+  EmptyState,
+  Icon,
+  IconButton,
+  Text,
+  Touchable,
+} from '../../components';
 import { RecordCard } from '../../components/records/RecordCard';
 import { useTheme } from '../../context/ColorSchemeProvider';
 import { groupItems } from '../../domain/collections';
@@ -33,12 +41,24 @@ const EMPTY_STATES = {
   },
 };
 
-export function RetestList({ siteId, visitState, appliances, header }) {
+// A longer list starts with its rooms collapsed, so that each is within reach.
+const MAX_EXPANDED_COUNT = 200;
+
+export function RetestList({
+  siteId,
+  startDate,
+  visitState,
+  appliances,
+  header,
+}) {
   const { tw } = useTheme();
   const navigation = useNavigation();
   const today = useToday();
   const startTest = useStartTest();
   const absenceSheet = useDisclosure();
+  const [expansionByRoom, setExpansionByRoom] = useState({});
+  const isExpanded = key =>
+    expansionByRoom[key] ?? appliances.length <= MAX_EXPANDED_COUNT;
   const isToDo = visitState === 'toDo';
   const isDone = visitState === 'done';
   const sections = [
@@ -46,7 +66,7 @@ export function RetestList({ siteId, visitState, appliances, header }) {
       appliances,
       ({ locationName }) => locationName ?? 'No location',
     ),
-  ].map(([key, data]) => ({ key, data }));
+  ].map(([key, items]) => ({ key, items, data: isExpanded(key) ? items : [] }));
 
   function renderMenuButton(title, selection) {
     return (
@@ -60,13 +80,26 @@ export function RetestList({ siteId, visitState, appliances, header }) {
     );
   }
 
-  function renderRoom({ section: { key, data } }) {
+  function renderRoom({ section: { key, items } }) {
     return (
-      <View style={tw`-mb-1 min-h-11 flex-row items-center`}>
-        <Text role="heading" variant="section" style={tw`mx-1 flex-1`}>
-          {joinParts(key, isToDo ? `${data.length} left` : data.length)}
-        </Text>
-        {!isDone && renderMenuButton(`the rest of ${key}`, data)}
+      <View style={tw`-mb-1 flex-row`}>
+        <Touchable
+          aria-expanded={isExpanded(key)}
+          onPress={() =>
+            setExpansionByRoom({ ...expansionByRoom, [key]: !isExpanded(key) })
+          }
+          style={tw`min-h-11 flex-1 flex-row items-center gap-1`}
+        >
+          <Icon
+            name={isExpanded(key) ? 'chevronDown' : 'chevronRight'}
+            size={16}
+            color="textSecondary"
+          />
+          <Text variant="section" style={tw`flex-1`}>
+            {joinParts(key, isToDo ? `${items.length} left` : items.length)}
+          </Text>
+        </Touchable>
+        {!isDone && renderMenuButton(`the rest of ${key}`, items)}
       </View>
     );
   }
@@ -123,7 +156,8 @@ export function RetestList({ siteId, visitState, appliances, header }) {
                       label: 'Complete the job',
                       variant: 'outline',
                       icon: 'signature',
-                      onPress: () => navigation.navigate('JobCompletion'),
+                      onPress: () =>
+                        navigation.navigate('JobCompletion', { startDate }),
                     },
                   ]
                 : []

@@ -79,6 +79,7 @@ function VisitLists({ siteId, visit, appliances }) {
     <>
       <RetestList
         siteId={siteId}
+        startDate={visit.startDate}
         visitState={visitState}
         appliances={selectByState(visitState)}
         header={header}

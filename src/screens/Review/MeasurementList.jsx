@@ -55,7 +55,7 @@ export function MeasurementList({ measurements }) {
             subtitle={joinParts(
               measurement.kind !== 'polarity' &&
                 `Limit ${formatLimit(measurement)}`,
-              measurement.testVoltage && `${measurement.testVoltage} V`,
+              measurement.testVoltage && `${measurement.testVoltage}\u00A0V`,
             )}
             accessory={<MeasurementResult measurement={measurement} />}
           />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   ActionSheet,
+  Banner,
   BottomSheet,
   Button,
   Header,
@@ -91,6 +92,12 @@ function Review({ review }) {
             icon="wrench"
             label="Repair and retest"
             onPress={retestAppliance}
+          />
+        )}
+        {testRecord.overallStatus === 'pass' && Boolean(appliance.isFailed) && (
+          <Banner
+            tone="fail"
+            message="This appliance is now recorded as failed. See its full history."
           />
         )}
         <StatedFailureBanner statedFailure={testRecord.statedFailure} />

@@ -7,7 +7,7 @@ import {
   saveTestSetup,
 } from '../../workflows/records/testSetups';
 import { api, createQueryFn, createReadFn } from '../api';
-import { clearLastSetup, endRun, requestStop, startRun } from '../devicesSlice';
+import { endRun, releaseTester, requestStop, startRun } from '../devicesSlice';
 import { updateSettings } from '../settingsSlice';
 import { transformTestDraft } from '../testDraftThunks';
 
@@ -31,17 +31,9 @@ async function connectDevice(runtime, { deviceKind, device }, { dispatch }) {
 async function forgetDevice(runtime, deviceKind, { dispatch }) {
   dispatch(rememberDevice(deviceKind, { id: null, name: null }));
   if (deviceKind === 'tester') {
-    dispatch(clearLastSetup());
+    dispatch(releaseTester());
   }
   await getDriver(runtime, deviceKind).disconnect();
-}
-
-async function runSetup(testerLink, setup) {
-  if (setup === testerLink.getLastSetup()) {
-    return testerLink.repeatLast();
-  }
-  await testerLink.sendSetup(setup);
-  return testerLink.runTest();
 }
 
 /**
@@ -53,7 +45,7 @@ async function runTester(
   { testDraft, setup },
   { dispatch, getState, settings },
 ) {
-  const activeSetup = setup ?? getState().devices.lastSetup;
+  const activeSetup = setup ?? testerLink.getLastSetup();
   const speak = text => settings.voice && services.speech.speak(text);
   dispatch(startRun(activeSetup));
   // If this run is discarded, an earlier run's pass must not stand in for it.
@@ -71,7 +63,10 @@ async function runTester(
       return null;
     }
     speak(formatSetupSpeech(applySetup(testDraft, activeSetup)));
-    const run = await runSetup(testerLink, activeSetup);
+    if (setup) {
+      await testerLink.sendSetup(setup);
+    }
+    const run = await (setup ? testerLink.runTest() : testerLink.repeatLast());
     const testedDraft = dispatch(
       transformTestDraft(testDraft, draft => ({
         ...applyCompletedRun(applySetup(draft, activeSetup), run),
@@ -83,7 +78,7 @@ async function runTester(
     }
     return testedDraft;
   } finally {
-    dispatch(endRun(activeSetup));
+    dispatch(endRun(testerLink.getLastSetup()));
   }
 }
 

@@ -1,6 +1,7 @@
 import { listReports } from '../../database/reports';
 import { pickLogo } from '../../workflows/pickLogo';
 import { emailJobSummary } from '../../workflows/job/emailJobSummary';
+import { fillMissingAttribution } from '../../workflows/job/fillMissingAttribution';
 import { issueReport } from '../../workflows/job/issueReport';
 import { loadJob } from '../../workflows/job/loadJob';
 import { shareReport, viewReport } from '../../workflows/job/reportFiles';
@@ -36,6 +37,10 @@ export const { endpoints: jobEndpoints } = api.injectEndpoints({
     listReports: query({
       queryFn: createReadFn(listReports),
       providesTags: tags,
+    }),
+    fillMissingAttribution: mutation({
+      queryFn: createQueryFnWithSettings(fillMissingAttribution),
+      invalidatesTags: tags,
     }),
     saveSignature: mutation({
       queryFn: createQueryFn(saveSignature),

@@ -121,6 +121,7 @@ function resolveLocation(executor, services, { siteId, locationName }) {
 async function updateDescriptionProfile(executor, testDraft) {
   if (
     testDraft.applianceUuid ||
+    testDraft.isProfileException ||
     computeOutcome(testDraft).electricalStatus !== 'pass'
   ) {
     return null;

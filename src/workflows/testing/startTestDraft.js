@@ -2,7 +2,10 @@ import {
   findFreeIdNumber,
   listAppliancesByLabelId,
 } from '../../database/appliances';
-import { findDescriptionProfile } from '../../database/descriptionProfiles';
+import {
+  findDescriptionProfile,
+  findDescriptionTestType,
+} from '../../database/descriptionProfiles';
 import {
   findLastLocationName,
   findLastRetestPeriods,
@@ -25,11 +28,17 @@ export async function generateApplianceId({ database }, settings) {
   };
 }
 
+/** Tries the stored profile, then a default one, then the type of imported appliances. */
 export async function getDescriptionProfile({ database }, description) {
-  return (
+  const profile =
     (await findDescriptionProfile(database, description)) ??
-    getDefaultProfile(description)
-  );
+    getDefaultProfile(description);
+  return profile.isAssumed && description !== ''
+    ? getDefaultProfile(
+        description,
+        await findDescriptionTestType(database, description),
+      )
+    : profile;
 }
 
 /**

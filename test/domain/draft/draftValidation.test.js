@@ -1,9 +1,9 @@
 import { updateMeasurement } from '../../../src/domain/draft/draftMeasurements';
 import {
   listDraftErrors,
-  listDraftWarnings,
   selectEarlierTests,
 } from '../../../src/domain/draft/draftValidation';
+import { listDraftWarnings } from '../../../src/domain/draft/draftWarnings';
 import {
   buildDraft,
   completeDraft,

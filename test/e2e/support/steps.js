@@ -162,5 +162,5 @@ export async function openWithRegister(app, csvText) {
   await app.open('empty');
   await app.tap('Import last year’s records');
   await previewImport(app, csvText);
-  await app.tap('Import', 'Done', /Choose a site$/, /^Riverside Office/);
+  await app.tap('Import', 'Done');
 }

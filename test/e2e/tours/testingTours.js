@@ -74,7 +74,9 @@ export async function visitQuickTest(app, capture) {
   await app.fillFields({ 'Earth bond result': '' });
   await app.tap('IEC lead');
   await capture('lead');
-  await app.tap(/^Retest in/);
+  await app.tap('Fail');
+  await capture('what-failed');
+  await app.tap('Close', /^Retest in/);
   await capture('periods');
   await app.tap('Done');
   await enterApplianceId(app, 'ROLL-0500');

@@ -1,13 +1,13 @@
-import { formatDate } from '../dates';
-import { findUnresolvedFailure } from '../failureHistory';
-import { MEASUREMENT_KINDS } from '../measurementKinds';
+import { formatDate } from './dates';
+import { findUnresolvedFailure } from './failureHistory';
+import { MEASUREMENT_KINDS } from './measurementKinds';
 import {
   evaluateMeasurement,
   formatLimit,
   formatResult,
   parseReading,
-} from '../measurements';
-import { VISUAL_QUESTION_GROUPS } from '../visualQuestions';
+} from './measurements';
+import { VISUAL_QUESTION_GROUPS } from './visualQuestions';
 
 const STATED_FAILURE_REASONS = {
   tester: 'The tester reported a failure',

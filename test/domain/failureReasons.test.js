@@ -1,12 +1,9 @@
 import {
   describeEarlierFailure,
   listFailureReasons,
-} from '../../../src/domain/job/failureReasons';
-import { buildMeasurement, buildTestRecord } from '../../support/factories';
-import {
-  INSULATION_FAILURE,
-  VISUAL_FAILURE,
-} from '../../support/reportFixtures';
+} from '../../src/domain/failureReasons';
+import { buildMeasurement, buildTestRecord } from '../support/factories';
+import { INSULATION_FAILURE, VISUAL_FAILURE } from '../support/reportFixtures';
 
 describe('listFailureReasons', () => {
   test.each([
