@@ -67,6 +67,15 @@ async function printToPdf(html) {
   return new Uint8Array(await response.arrayBuffer());
 }
 
+/** Files are stored as blobs, which IndexedDB accepts at any size. */
+async function readStoredFiles() {
+  const readEntry = async ([path, blob]) => [
+    path,
+    new Uint8Array(await blob.arrayBuffer()),
+  ];
+  return Promise.all((await entries()).map(readEntry));
+}
+
 export async function clearBrowserStorage() {
   localStorage.clear();
   await clear();
@@ -74,7 +83,7 @@ export async function clearBrowserStorage() {
 
 /** The host for the preview: files persist in IndexedDB, settings in localStorage. */
 export async function createBrowserHost() {
-  const initialFiles = await entries();
+  const initialFiles = await readStoredFiles();
   let hasLargeFile = initialFiles.some(
     ([, bytes]) => bytes.length > LARGE_FILE_BYTES,
   );
@@ -82,7 +91,7 @@ export async function createBrowserHost() {
   async function persistFile(path, bytes) {
     if (!path.startsWith('/cache/')) {
       hasLargeFile ||= bytes?.length > LARGE_FILE_BYTES;
-      await (bytes ? set(path, bytes) : del(path));
+      await (bytes ? set(path, new Blob([bytes])) : del(path));
     }
   }
 

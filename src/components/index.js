@@ -30,6 +30,7 @@ export { SelectField } from './forms/SelectField';
 export { TextField } from './forms/TextField';
 export { Card } from './layout/Card';
 export { CardList } from './layout/CardList';
+export { DeferredContent } from './layout/DeferredContent';
 export { DetailCard } from './layout/DetailCard';
 export { Header } from './layout/Header';
 export { ListCard } from './layout/ListCard';

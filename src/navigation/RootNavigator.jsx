@@ -10,8 +10,11 @@ const Stack = createNativeStackNavigator();
 // From iOS 26 a back swipe can start anywhere, such as in a signature.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
-/** Reopens an interrupted test or edit above Home. */
-function createInitialState({ testDrafts }) {
+/** Reopens an interrupted test or edit above Home, unless it may have caused a crash. */
+function createInitialState({ startup, testDrafts }) {
+  if (startup.hasRecovered) {
+    return undefined;
+  }
   const names = [
     'Main',
     testDrafts.new?.isEdited && 'NewTest',

@@ -27,8 +27,16 @@ export const startApp = createAsyncThunk(
 
 export const startupSlice = createSlice({
   name: 'startup',
-  initialState: { status: 'loading', error: null, persistFailureCount: 0 },
+  initialState: {
+    status: 'loading',
+    error: null,
+    persistFailureCount: 0,
+    hasRecovered: false,
+  },
   reducers: {
+    recordRecovery(startup) {
+      startup.hasRecovered = true;
+    },
     recordPersistFailure(startup) {
       startup.persistFailureCount += 1;
     },
@@ -47,4 +55,4 @@ export const startupSlice = createSlice({
       }),
 });
 
-export const { recordPersistFailure } = startupSlice.actions;
+export const { recordPersistFailure, recordRecovery } = startupSlice.actions;

@@ -57,7 +57,7 @@ test.describe('with a tester', () => {
     await startElectricalTest(app, { description: 'IEC lead' });
     await runTester(app);
     await app.tap('Next', 'Both 12 months', 'Save', 'Next appliance');
-    await advanceToElectrical(app);
+    await advanceToElectrical(app, { description: 'IEC lead' });
     await expect(app.getField('Earth bond result')).toHaveValue('');
     await app.tap('Repeat Last Lead');
     await expect(app.getControl('Polarity result, Correct')).toBeVisible();

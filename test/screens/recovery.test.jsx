@@ -3,7 +3,7 @@ import { pressControls, renderApp } from '../support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
 
-test('a render error shows a recovery screen that returns to the draft', async () => {
+test('a render error shows a recovery screen and keeps the draft', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   function CodeScannerView() {
     throw new Error('Simulated render error');
@@ -11,7 +11,7 @@ test('a render error shows a recovery screen that returns to the draft', async (
   await renderApp({ services: { CodeScannerView } });
   await pressControls('New Test', 'Monitor', 'Scan');
   expect(screen.queryByText(/Simulated render error/)).toBeNull();
-  await pressControls('Reopen Plugmark');
+  await pressControls('Go to Home', 'Continue');
   expect(
     screen.getByRole('button', { name: 'Description, Monitor' }),
   ).toBeOnTheScreen();

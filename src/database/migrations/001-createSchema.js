@@ -58,6 +58,8 @@ const STATEMENTS = [
     FOREIGN KEY (customerId, siteId) REFERENCES site (customerId, id) ON DELETE CASCADE
   )`,
   'CREATE INDEX applianceBySite ON appliance (siteId, customerId)',
+  `CREATE INDEX applianceInUseBySite ON appliance (siteId, id, absenceReason)
+    WHERE absenceReason IS NOT 'disposed'`,
   'CREATE INDEX applianceByLocation ON appliance (locationId)',
   // searchText holds the ID, description and serial; this index covers a search.
   'CREATE INDEX applianceBySearchText ON appliance (searchText)',

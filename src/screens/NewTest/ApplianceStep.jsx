@@ -1,4 +1,10 @@
-import { Chip, ChipRow, PickerField, SectionLabel } from '../../components';
+import {
+  Chip,
+  ChipRow,
+  DeferredContent,
+  PickerField,
+  SectionLabel,
+} from '../../components';
 import { ExtraInfoFields } from '../../components/records/ExtraInfoFields';
 import { LocationField } from '../../components/sites/LocationField';
 import { SiteCaption } from '../../components/sites/SiteCaption';
@@ -53,14 +59,14 @@ export function ApplianceStep({ editor, errors, onCommitId }) {
         onChange={locationName => updateDraft({ locationName })}
       />
       {showsExtraInfo && (
-        <>
+        <DeferredContent>
           <SectionLabel>Extra info</SectionLabel>
           <ExtraInfoFields
             values={testDraft}
             errors={errors}
             onChange={updateDraft}
           />
-        </>
+        </DeferredContent>
       )}
     </>
   );

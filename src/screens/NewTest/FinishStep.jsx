@@ -2,6 +2,7 @@ import {
   Banner,
   Button,
   DateField,
+  DeferredContent,
   Section,
   TextField,
 } from '../../components';
@@ -85,36 +86,38 @@ export function FinishStep({ editor, errors, photos }) {
         />
       )}
       <RepairFields editor={editor} />
-      <Section title="Photos">
-        {testDraft.photos.length > 0 && (
-          <PhotoThumbnails
-            photos={testDraft.photos}
-            onSelect={photos.openEditor}
+      <DeferredContent>
+        <Section title="Photos">
+          {testDraft.photos.length > 0 && (
+            <PhotoThumbnails
+              photos={testDraft.photos}
+              onSelect={photos.openEditor}
+            />
+          )}
+          <Button
+            variant="outline"
+            isCompact
+            icon="camera"
+            label="Add a photo"
+            isUnavailable={photos.isCameraBlocked}
+            onPress={photos.takePhoto}
           />
-        )}
-        <Button
-          variant="outline"
-          isCompact
-          icon="camera"
-          label="Add a photo"
-          isUnavailable={photos.isCameraBlocked}
-          onPress={photos.takePhoto}
+        </Section>
+        <TextField
+          label="Test notes"
+          hint="The customer sees these on the certificate."
+          multiline
+          value={testDraft.notes}
+          onChangeText={notes => updateDraft({ notes })}
         />
-      </Section>
-      <TextField
-        label="Test notes"
-        hint="The customer sees these on the certificate."
-        multiline
-        value={testDraft.notes}
-        onChangeText={notes => updateDraft({ notes })}
-      />
-      <DateField
-        label="Test date"
-        hint="Choose an earlier date for a result copied from paper."
-        value={toLocalDate(testedAt)}
-        maximumDate={getToday()}
-        onChange={changeDate}
-      />
+        <DateField
+          label="Test date"
+          hint="Choose an earlier date for a result copied from paper."
+          value={toLocalDate(testedAt)}
+          maximumDate={getToday()}
+          onChange={changeDate}
+        />
+      </DeferredContent>
     </>
   );
 }

@@ -1,7 +1,13 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Header, IconButton, Screen, ScrollContent } from '../../components';
+import {
+  DeferredContent,
+  Header,
+  IconButton,
+  Screen,
+  ScrollContent,
+} from '../../components';
 import { LocationField } from '../../components/sites/LocationField';
 import { SiteCaption } from '../../components/sites/SiteCaption';
 import { ApplianceIdField } from '../../components/testing/ApplianceIdField';
@@ -92,7 +98,9 @@ function QuickTest({ testDraft }) {
             onEditPeriods={() => missingInput.open({ field: 'retestPeriods' })}
           />
 
-          <RecentSaves />
+          <DeferredContent>
+            <RecentSaves />
+          </DeferredContent>
         </View>
       </ScrollContent>
       {failureSheet.isOpen && (

@@ -4,6 +4,7 @@ import {
   Banner,
   BottomSheet,
   Button,
+  DeferredContent,
   Header,
   IconButton,
   Screen,
@@ -104,8 +105,10 @@ function Review({ review }) {
         <MeasurementList measurements={testRecord.measurements} />
         {series && <ReadingChart series={series} />}
         <VisualSummary testRecord={testRecord} />
-        <PhotoGallery photos={testRecord.photos} />
-        <TestDetails review={review} onShowAppliance={showAppliance} />
+        <DeferredContent>
+          <PhotoGallery photos={testRecord.photos} />
+          <TestDetails review={review} onShowAppliance={showAppliance} />
+        </DeferredContent>
       </ScrollContent>
       {menu.isOpen && (
         <ActionSheet

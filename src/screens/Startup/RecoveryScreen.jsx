@@ -1,6 +1,15 @@
+import { useDispatch } from 'react-redux';
 import { EmptyState, Screen, ScrollContent } from '../../components';
+import { recordRecovery } from '../../store/startupSlice';
 
 export function RecoveryScreen({ resetErrorBoundary }) {
+  const dispatch = useDispatch();
+
+  function returnHome() {
+    dispatch(recordRecovery());
+    resetErrorBoundary();
+  }
+
   return (
     <Screen>
       <ScrollContent>
@@ -11,9 +20,8 @@ export function RecoveryScreen({ resetErrorBoundary }) {
           message="Your saved records and any unfinished test are still on this phone."
           actions={[
             {
-              label: 'Reopen Plugmark',
-              icon: 'retry',
-              onPress: resetErrorBoundary,
+              label: 'Go to Home',
+              onPress: returnHome,
             },
           ]}
         />

@@ -29,7 +29,12 @@ export async function visitJobCompletion(app, capture) {
   await capture('signature');
   await app.tap('Save signature');
   await app.expectText('Signed by');
+  const printRoute = new Promise(resolve =>
+    app.page.route('/print-to-pdf', resolve),
+  );
   await app.tap('Issue certificate');
+  await capture('progress');
+  await (await printRoute).continue();
   await app.getControl(/^PAT-0001/).scrollIntoViewIfNeeded({ timeout: 60000 });
   await capture('issued');
 }
