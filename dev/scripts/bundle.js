@@ -81,8 +81,8 @@ function buildBundle(platform, outputDirectory) {
     `--platform=${platform}`,
     `--entry-file=${ENTRY_FILE}`,
     '--dev=false',
-    // Gradle and Xcode also pass unminified JavaScript to Hermes.
-    '--minify=false',
+    // As android/app/build.gradle and ios/.xcode.env set it.
+    '--minify=true',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${path.join(outputDirectory, 'assets')}`,

@@ -1,4 +1,4 @@
-import Fuse from 'fuse.js';
+import Fuse from 'fuse.js/basic';
 import { useMemo } from 'react';
 
 /** Searches a short list by `keys`, tolerating typing errors. */

@@ -43,7 +43,7 @@ export function storePhotoFile({ services, simulator }) {
 }
 
 /** Stores one test with a photo, a signature and certificate number 7. */
-export async function storeSignedJob(runtime) {
+async function storeSignedJob(runtime) {
   const { database, services, simulator } = runtime;
   const site = await storeSite(runtime);
   const appliance = await storeAppliance(runtime, site);
