@@ -81,7 +81,6 @@ export function SimulatorPanel({ simulator }) {
         </form>
         <p>
           <button onClick={chooseNextPhoto}>Choose the next photo</button>
-          <button onClick={() => events.emit('back')}>Android back</button>
         </p>
         <Select
           label="Camera"
