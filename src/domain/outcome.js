@@ -64,4 +64,5 @@ export const STATUS_LABELS = {
   visualOnly: 'Pass (visual only)',
   fail: 'Fail',
   notTested: 'Not Tested',
+  repaired: 'Repaired',
 };

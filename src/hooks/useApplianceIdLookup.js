@@ -54,19 +54,22 @@ export function useApplianceIdLookup({
   const setFields = fields =>
     store.dispatch(setTestDraft({ ...getDraft(), ...fields }));
 
+  function revertIdText() {
+    setFields({ idText: getDraft().applianceId });
+    return 'cancelled';
+  }
+
   async function applyTarget(target, applianceId) {
     const testDraft = getDraft();
     const hasResults = hasDraftResults(testDraft);
     const shouldKeepResults =
-      target &&
       hasResults &&
       (await askToKeepResults({
         previousId: testDraft.applianceId,
         applianceId,
       }));
     if (shouldKeepResults === null) {
-      setFields({ idText: testDraft.applianceId });
-      return 'cancelled';
+      return revertIdText();
     }
     if (
       !target.applianceUuid &&
@@ -122,7 +125,7 @@ export function useApplianceIdLookup({
     const target = hasConflict
       ? await askForTarget({ applianceId, siteId, ...matches })
       : { siteId, applianceUuid };
-    return applyTarget(target, applianceId);
+    return target ? applyTarget(target, applianceId) : revertIdText();
   }
 
   async function commitId(text) {

@@ -47,18 +47,18 @@ export const replaceTestDraft =
 /** Brings a new-test draft that has no results up to date with the settings. */
 export const refreshTestDraft = () => async (dispatch, getState, runtime) => {
   const { settings, testDrafts } = getState();
-  if (!testDrafts.new) {
+  if (!testDrafts.new || hasDraftResults(testDrafts.new)) {
     return;
   }
   const generatedId = await generateApplianceId(runtime, settings);
-  const profile = await getDescriptionProfile(
-    runtime,
-    testDrafts.new.description,
-  );
   const { limitsEdition } = settings;
+  const profileToReapply =
+    limitsEdition !== testDrafts.new.limitsEdition &&
+    (await getDescriptionProfile(runtime, testDrafts.new.description));
   const visualMode = settings.extendedVisual ? 'extended' : 'basic';
   dispatch(
     transformTestDraft(testDrafts.new, testDraft => {
+      // A result may have been entered while the database answered.
       if (hasDraftResults(testDraft)) {
         return testDraft;
       }
@@ -66,13 +66,13 @@ export const refreshTestDraft = () => async (dispatch, getState, runtime) => {
       const usesGeneratedId =
         testDraft.idText === testDraft.generatedId.applianceId;
       return {
-        ...(limitsEdition === testDraft.limitsEdition
-          ? testDraft
-          : applyDescription(
+        ...(profileToReapply
+          ? applyDescription(
               { ...testDraft, limitsEdition },
               testDraft.description,
-              profile,
-            )),
+              profileToReapply,
+            )
+          : testDraft),
         visualMode,
         generatedId,
         ...(usesGeneratedId && { applianceId, idText: applianceId }),

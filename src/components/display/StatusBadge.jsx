@@ -7,7 +7,7 @@ const BADGES = {
   visualOnly: { icon: 'eye', tone: 'accent', label: STATUS_LABELS.visualOnly },
   fail: { icon: 'close', tone: 'fail', label: STATUS_LABELS.fail },
   notTested: { icon: 'minus', tone: 'neutral', label: STATUS_LABELS.notTested },
-  repaired: { icon: 'wrench', tone: 'purple', label: 'Repaired' },
+  repaired: { icon: 'wrench', tone: 'purple', label: STATUS_LABELS.repaired },
   inDate: { icon: 'check', tone: 'pass', label: 'In date' },
   due: { icon: 'clock', tone: 'warning', label: 'Due' },
   overdue: { icon: 'clock', tone: 'warning', label: 'Overdue' },

@@ -11,7 +11,7 @@ import { sortNaturally } from './sortNaturally';
 /** The keys are in the order in which a summary lists its appliances. */
 export const JOB_STATUS_LABELS = {
   fail: STATUS_LABELS.fail,
-  repaired: 'Repaired',
+  repaired: STATUS_LABELS.repaired,
   visualOnly: STATUS_LABELS.visualOnly,
   pass: STATUS_LABELS.pass,
 };

@@ -2,7 +2,7 @@ import { formatTestType } from '../../domain/measurementKinds';
 import { joinParts } from '../../domain/text';
 import { html } from './html';
 
-export function formatApplianceDetails({ make, model, serial, fuseA, tests }) {
+export function formatApplianceCaption({ make, model, serial, fuseA, tests }) {
   return joinParts(
     formatTestType(tests.at(-1).testType),
     fuseA && `${fuseA}\u00A0A\u00A0fuse`,

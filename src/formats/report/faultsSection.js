@@ -10,7 +10,7 @@ import {
   formatCount,
   joinParts,
 } from '../../domain/text';
-import { formatApplianceDetails, renderRemarks } from './applianceDetails';
+import { formatApplianceCaption, renderRemarks } from './applianceDetails';
 import { renderSectionHeader, renderStatusBadge } from './elements';
 import { html } from './html';
 
@@ -105,7 +105,7 @@ function renderFault(appliance, images) {
         <div>
           <h3>${formatApplianceTitle(appliance)}</h3>
           <p class="secondary">
-            ${joinParts(locationName, formatApplianceDetails(appliance))}
+            ${joinParts(locationName, formatApplianceCaption(appliance))}
           </p>
         </div>
         ${renderStatusBadge(status)}

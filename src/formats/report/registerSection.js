@@ -15,7 +15,7 @@ import {
   formatCount,
   formatDescription,
 } from '../../domain/text';
-import { formatApplianceDetails, renderRemarks } from './applianceDetails';
+import { formatApplianceCaption, renderRemarks } from './applianceDetails';
 import {
   renderIcon,
   renderSectionHeader,
@@ -72,7 +72,7 @@ function renderAppliance(appliance) {
       <span class="strong">${appliance.applianceId}</span>
       ${formatDescription(appliance.description)}
     </p>
-    <p class="caption">${formatApplianceDetails(appliance)}</p>
+    <p class="caption">${formatApplianceCaption(appliance)}</p>
   `;
 }
 

@@ -51,7 +51,7 @@ export function JobOverview({ job }) {
             tone: 'accent',
           },
           {
-            label: 'Repaired',
+            label: STATUS_LABELS.repaired,
             count: totals.repairedCount,
             icon: 'wrench',
             tone: 'purple',

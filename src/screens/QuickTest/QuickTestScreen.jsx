@@ -41,7 +41,7 @@ function QuickTest({ testDraft }) {
     editor,
     tester,
     commitId,
-    onAttention: () => scrollRef.current?.scrollTo({ y: 0 }),
+    scrollToTop: () => scrollRef.current?.scrollTo({ y: 0 }),
   });
   const { errors, missingInput, failureSheet } = actions;
   const isRunning = tester.run !== null;

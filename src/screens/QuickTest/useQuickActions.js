@@ -28,8 +28,8 @@ import { useSaveTest } from '../../hooks/useSaveTest';
 const SHEET_FIELDS = ['visual', 'retestPeriods'];
 const FULL_FLOW_FIELDS = ['fuseText', 'priceText'];
 
-/** The behaviour of Pass, Visual only and Fail. `onAttention` scrolls to the notices. */
-export function useQuickActions({ editor, tester, commitId, onAttention }) {
+/** The behaviour of Pass, Visual only and Fail. */
+export function useQuickActions({ editor, tester, commitId, scrollToTop }) {
   const navigation = useNavigation();
   const route = useRoute();
   const store = useStore();
@@ -45,7 +45,7 @@ export function useQuickActions({ editor, tester, commitId, onAttention }) {
 
   function showError(error) {
     setRejection({ testDraft: getLatestDraft(), error });
-    onAttention();
+    scrollToTop();
   }
 
   function openFullFlow() {
@@ -110,7 +110,7 @@ export function useQuickActions({ editor, tester, commitId, onAttention }) {
         STATUS_LABELS[getDisplayStatus(save.testRecord)],
       ),
     });
-    onAttention();
+    scrollToTop();
     if (route.params?.closesAfterSave) {
       navigation.goBack();
     }
@@ -131,7 +131,7 @@ export function useQuickActions({ editor, tester, commitId, onAttention }) {
       updateDraft(confirmVisualCheck);
       const testedDraft = await tester.startRun(tester.setup);
       if (!testedDraft) {
-        onAttention();
+        scrollToTop();
       } else if (computeOutcome(testedDraft).overallStatus === 'pass') {
         await saveDraft(testedDraft);
       } else {

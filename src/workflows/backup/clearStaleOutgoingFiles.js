@@ -1,5 +1,9 @@
 import { getToday } from '../../domain/dates';
-import { allocateOutgoingPath, discardPath } from '../storage/dataFiles';
+import {
+  allocateOutgoingPath,
+  discardPath,
+  getOutgoingDirectory,
+} from '../storage/dataFiles';
 
 // The first line is the date of the last run, and each other line a file name.
 const INDEX_FILE_NAME = '.index';
@@ -17,7 +21,7 @@ export async function clearStaleOutgoingFiles(services) {
   if (indexDate === getToday()) {
     return;
   }
-  const directory = indexPath.slice(0, indexPath.lastIndexOf('/'));
+  const directory = getOutgoingDirectory(fileSystem);
   const recentNames = [];
   for (const { name } of await fileSystem.listDirectory(directory)) {
     if (staleNames.includes(name)) {

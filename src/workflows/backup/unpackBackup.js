@@ -1,7 +1,11 @@
 // Every source is unpacked into the archive's layout, so that the later steps
 // of a restore are the same for all of them.
 import { UserFacingError } from '../../domain/UserFacingError';
-import { discardPath } from '../storage/dataFiles';
+import {
+  hasSignature,
+  runWithCachedCopy,
+  ZIP_SIGNATURE,
+} from '../storage/pickedFiles';
 import { DATABASE_ENTRY_NAME, SETTINGS_ENTRY_NAME } from './archiveLayout';
 import {
   getSnapshotPath,
@@ -9,10 +13,8 @@ import {
   listSnapshots,
 } from './snapshots';
 
-// Base64 of "SQLite format 3" and of "PK\x03".
-const SQLITE_SIGNATURE = 'U1FMaXRlIGZvcm1hdCAz';
-const ZIP_SIGNATURE = 'UEsD';
-const SIGNATURE_BYTE_COUNT = 15;
+// "SQLite format 3", which starts a database file.
+const SQLITE_SIGNATURE = { base64: 'U1FMaXRlIGZvcm1hdCAz', byteCount: 15 };
 
 // Photos do not compress, so only the database makes a real archive expand.
 const MAX_EXPANSION_BYTES = 1024 ** 3;
@@ -46,25 +48,19 @@ export async function unpackPickedFile(services, pickedFile, directory) {
   if (pickedFile.size === 0) {
     throw createFormatError(`${pickedFile.name} is empty`);
   }
-  const path = await pickedFile.copyToCache();
-  try {
-    const signature = await fileSystem.readBase64(path, {
-      byteCount: SIGNATURE_BYTE_COUNT,
-    });
-    if (signature === SQLITE_SIGNATURE) {
+  return runWithCachedCopy(services, pickedFile, async path => {
+    if (await hasSignature(fileSystem, path, SQLITE_SIGNATURE)) {
       await fileSystem.moveFile(path, `${directory}/${DATABASE_ENTRY_NAME}`);
       return 'database';
     }
-    if (signature.startsWith(ZIP_SIGNATURE)) {
+    if (await hasSignature(fileSystem, path, ZIP_SIGNATURE)) {
       await unpackArchive(services, path, directory);
       return 'archive';
     }
     throw createFormatError(
       `${pickedFile.name} has no SQLite or ZIP signature`,
     );
-  } finally {
-    await discardPath(services, path.slice(0, path.lastIndexOf('/')));
-  }
+  });
 }
 
 /** Returns the snapshot, as listSnapshots describes it. */

@@ -5,14 +5,16 @@ import { UserFacingError } from '../../domain/UserFacingError';
 import { buildRegister } from '../../formats/register/buildRegister';
 import { parseDelimitedText } from '../../formats/register/parseDelimitedText';
 import { parseWorkbook } from '../../formats/register/parseWorkbook';
-import { discardPath } from '../storage/dataFiles';
+import {
+  hasSignature,
+  runWithCachedCopy,
+  ZIP_SIGNATURE,
+} from '../storage/pickedFiles';
 import { createProgressReporter } from '../progress';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const TEXT_LIMIT = { noun: 'file', megabytes: 50 };
 const WORKBOOK_LIMIT = { noun: 'workbook', megabytes: 10 };
-// "PK\x03", which starts a ZIP archive.
-const ZIP_SIGNATURE = { base64: 'UEsD', byteCount: 3 };
 const WORKBOOK_NAME_PATTERN = /\.(xlsx|xlsm|ods)$/i;
 
 function assertSizeWithinLimit(size, { noun, megabytes }) {
@@ -89,11 +91,8 @@ export async function readRegisterFile(
     WORKBOOK_NAME_PATTERN.test(name) ? WORKBOOK_LIMIT : TEXT_LIMIT,
   );
 
-  const path = await pickedFile.copyToCache();
-  try {
-    const { base64, byteCount } = ZIP_SIGNATURE;
-    const isWorkbook =
-      (await fileSystem.readBase64(path, { byteCount })) === base64;
+  return runWithCachedCopy(services, pickedFile, async path => {
+    const isWorkbook = await hasSignature(fileSystem, path, ZIP_SIGNATURE);
     // The picker may have given no size, or a misleading name.
     assertSizeWithinLimit(
       await fileSystem.getFileSize(path),
@@ -104,7 +103,5 @@ export async function readRegisterFile(
     await reportProgress(1);
     // Immer would walk every row of a result that is not already frozen.
     return Object.freeze({ fileName: name, ...buildRegister(table) });
-  } finally {
-    await discardPath(services, path.slice(0, path.lastIndexOf('/')));
-  }
+  });
 }

@@ -36,12 +36,16 @@ export async function discardDataFiles(services, relativePaths) {
   }
 }
 
+export function getOutgoingDirectory(fileSystem) {
+  return `${fileSystem.cacheDirectory}/outgoing`;
+}
+
 /**
  * Returns a path for a file that leaves the app. The cache is the one directory
  * that the share sheet and the mail composer can both read.
  */
 export async function allocateOutgoingPath({ fileSystem }, fileName) {
-  const directory = `${fileSystem.cacheDirectory}/outgoing`;
+  const directory = getOutgoingDirectory(fileSystem);
   await fileSystem.makeDirectory(directory);
   return `${directory}/${fileName}`;
 }
